@@ -1,0 +1,62 @@
+import type { Alert, AlertType, NoticeReason, TamperEvent, Units } from './entities';
+import { formatPeakAndLimit } from './units';
+
+export const ALERT_TITLES: Record<AlertType, string> = {
+  overspeed: 'Overspeed',
+  harshAccel: 'Harsh acceleration',
+  harshBrake: 'Harsh braking',
+  harshCorner: 'Harsh cornering',
+  lowBattery: 'Low battery',
+  tamper: 'Tamper alert',
+  placeEnter: 'Entered a place',
+  placeExit: 'Left a place',
+  offline: 'Tracker offline',
+};
+
+export const TAMPER_EVENT_TEXT: Record<TamperEvent, string> = {
+  tamper: 'The tracker was tampered with',
+  powerCut: 'Power to the tracker was cut',
+};
+
+/** What happened, without the bike's name. */
+export function describeAlert(alert: Alert, units: Units): string {
+  switch (alert.type) {
+    case 'overspeed': {
+      const { peak, limit } = formatPeakAndLimit(alert.value, alert.limitKph, units);
+      return `${peak} in a ${limit} limit`;
+    }
+    case 'tamper':
+      return TAMPER_EVENT_TEXT[alert.event];
+    case 'harshAccel':
+    case 'harshBrake':
+    case 'harshCorner':
+      return `${ALERT_TITLES[alert.type]} at ${Math.abs(alert.value ?? 0).toFixed(1)} m/s²`;
+    case 'lowBattery':
+      return `Battery at ${alert.value} %`;
+    case 'placeEnter':
+      return `Entered ${alert.placeName}`;
+    case 'placeExit':
+      return `Left ${alert.placeName}`;
+    case 'offline':
+      return 'No signal from the tracker for 15 minutes';
+  }
+}
+
+/** What a notification or mail says happened. Later notices of an incident say what changed. */
+export function describeNotice(alert: Alert, reason: NoticeReason, units: Units): string {
+  switch (reason) {
+    case 'tamperAgain':
+      return `${TAMPER_EVENT_TEXT.tamper} (new report)`;
+    case 'powerCutAgain':
+      return `${TAMPER_EVENT_TEXT.powerCut} (new report)`;
+    case 'moving':
+      return 'The bike is moving after a tamper alert';
+    case 'silent':
+      return 'The tracker has gone silent after a tamper alert';
+    case 'reminder':
+      return `${describeAlert(alert, units)} (not yet acknowledged)`;
+    case 'raised':
+    case 'test':
+      return describeAlert(alert, units);
+  }
+}

@@ -1,0 +1,256 @@
+import type { LatLon } from './geo';
+
+export const UNITS = ['km', 'mi'] as const;
+export type Units = (typeof UNITS)[number];
+
+export const SENSITIVITIES = ['low', 'normal', 'high'] as const;
+export type Sensitivity = (typeof SENSITIVITIES)[number];
+
+export const PLATFORMS = ['ios', 'android', 'web'] as const;
+export type PushPlatform = (typeof PLATFORMS)[number];
+
+export const ALERT_TYPES = [
+  'overspeed',
+  'harshAccel',
+  'harshBrake',
+  'harshCorner',
+  'lowBattery',
+  'tamper',
+  'placeEnter',
+  'placeExit',
+  'offline',
+] as const;
+export type AlertType = (typeof ALERT_TYPES)[number];
+export type AlertToggles = Record<AlertType, boolean>;
+
+export const TRIP_EVENT_TYPES = ['overspeed', 'harshAccel', 'harshBrake', 'harshCorner'] as const;
+export type TripEventType = (typeof TRIP_EVENT_TYPES)[number];
+
+export type BikeState = 'riding' | 'parked' | 'offline' | 'tampered';
+export type Role = 'owner' | 'rider';
+export type TamperEvent = 'tamper' | 'powerCut';
+export type IncidentStatus = 'open' | 'acknowledged' | 'cleared';
+
+export interface Account {
+  id: string;
+  email: string;
+  displayName: string;
+  units: Units;
+  createdAt: Date;
+}
+
+export interface Bike {
+  id: string;
+  ownerId: string;
+  deviceId: string;
+  firmware: string | null;
+  name: string;
+  model: string | null;
+  batteryWh: number;
+  speedLimitKph: number;
+  lowBatteryPct: number;
+  sensitivity: Sensitivity;
+  /** The role, toggles and mute are the caller's own. */
+  role: Role;
+  alertToggles: AlertToggles;
+  muted: boolean;
+  state: BikeState;
+  /** No contact for 15 minutes. It can be true under `tampered`, which outranks `offline`. */
+  silent: boolean;
+  /** The uncleared incident, present exactly while the state is `tampered`. */
+  incident: { alertId: string; status: Exclude<IncidentStatus, 'cleared'> } | null;
+  lastFixAt: Date | null;
+  /** On the server's clock. Null until the first signal. */
+  lastContactAt: Date | null;
+  batteryPct: number | null;
+  createdAt: Date;
+}
+
+/** The newest fix, with the last known value of each measurement. */
+export interface Position extends LatLon {
+  bikeId: string;
+  ts: Date;
+  speedKph: number | null;
+  headingDeg: number | null;
+  batteryPct: number | null;
+  accelMs2: number | null;
+  lateralMs2: number | null;
+  ignition: boolean | null;
+}
+
+export interface LiveView {
+  bike: Bike;
+  position: Position | null;
+  /** The 15 minutes up to the newest fix, oldest first. */
+  trail: (LatLon & { ts: Date })[];
+  rangeKm: number | null;
+}
+
+export interface BikeMember {
+  bikeId: string;
+  userId: string | null;
+  displayName: string | null;
+  role: Role;
+  invitedEmail: string;
+  status: 'pending' | 'active';
+}
+
+export interface Place extends LatLon {
+  id: string;
+  bikeId: string;
+  name: string;
+  radiusM: number;
+  onEnter: boolean;
+  onExit: boolean;
+  insideNow: boolean;
+}
+
+interface AlertBase {
+  id: string;
+  bikeId: string;
+  bikeName: string;
+  ts: Date;
+  lat: number | null;
+  lon: number | null;
+  /** The report had no fix, so the coordinates are the last known ones. */
+  lastKnownPosition: boolean;
+  /** Peak km/h for overspeed, m/s² for harsh events, % for low battery. */
+  value: number | null;
+  placeId: string | null;
+  placeName: string | null;
+  tripId: string | null;
+  readBy: string[];
+}
+
+export interface OverspeedAlert extends AlertBase {
+  type: 'overspeed';
+  value: number;
+  limitKph: number;
+  secondsOver: number;
+  /** The first and the last report above the limit. */
+  startAt: Date;
+  endAt: Date;
+}
+
+export interface TamperAlert extends AlertBase {
+  type: 'tamper';
+  /** The event that opened the incident. */
+  event: TamperEvent;
+  status: IncidentStatus;
+  reportCount: number;
+  acknowledgedAt: Date | null;
+  /** The owner's display name. */
+  acknowledgedBy: string | null;
+  clearedAt: Date | null;
+}
+
+export interface PlainAlert extends AlertBase {
+  type: Exclude<AlertType, 'overspeed' | 'tamper'>;
+}
+
+export type Alert = OverspeedAlert | TamperAlert | PlainAlert;
+
+/** Why members are told about an alert. All but `raised` and `test` belong to tamper incidents. */
+export type NoticeReason =
+  'raised' | 'tamperAgain' | 'powerCutAgain' | 'moving' | 'silent' | 'reminder' | 'test';
+
+export type Channel = 'app' | 'email';
+
+/** `sent` means confirmed by a device, or accepted by the SMTP server. */
+export type DeliveryStatus = 'pending' | 'retrying' | 'sent' | 'failed' | 'notSetUp' | 'cancelled';
+
+export type IncidentEventKind =
+  TamperEvent | 'moving' | 'silent' | 'contact' | 'acknowledged' | 'cleared' | 'superseded';
+
+export type TimelineEntry = { id: string; at: Date } & (
+  | { kind: IncidentEventKind; actor: string | null }
+  | {
+      kind: 'delivery';
+      reason: NoticeReason;
+      channel: Channel;
+      status: DeliveryStatus;
+      recipient: string;
+    }
+);
+
+export interface TracePoint {
+  ts: Date;
+  lat: number | null;
+  lon: number | null;
+  speedKph: number | null;
+}
+
+export interface AlertDetail {
+  alert: Alert;
+  /** An overspeed episode's speed trace or an incident's trail, oldest first. */
+  trace: TracePoint[];
+  /** Incidents only, oldest first. A long one holds the newest entries of each sort. */
+  timeline: TimelineEntry[];
+}
+
+export interface AlertSummary {
+  unread: number;
+  openIncidents: number;
+  lastSevenDays: number;
+}
+
+export interface PendingNotice {
+  id: string;
+  reason: NoticeReason;
+  /** In the member's units and time zone. The body stands alone. */
+  title: string;
+  body: string;
+  /** Null for a test alert. */
+  alert: Alert | null;
+}
+
+export interface ChannelHealth {
+  email: { address: string; status: 'ready' | 'failing' | 'notSetUp'; lastSentAt: Date | null };
+  app: { devices: number };
+  lastTest: { dueAt: Date; app: DeliveryStatus; email: DeliveryStatus } | null;
+}
+
+export interface Trip {
+  id: string;
+  bikeId: string;
+  startAt: Date;
+  endAt: Date;
+  distanceM: number;
+  durationS: number;
+  avgKph: number;
+  maxKph: number;
+  energyWh: number;
+  ecoScore: number;
+  harshAccel: number;
+  harshBrake: number;
+  harshCorner: number;
+  overspeedS: number;
+  /** Encoded polyline, precision 5. */
+  polyline: string;
+}
+
+/** Points taken off 100. */
+export type EcoPenalties = Record<'harsh' | 'overspeed' | 'smoothness', number>;
+
+export interface TripGraphs {
+  penalties: EcoPenalties;
+  speeds: { offsetS: number; speedKph: number }[];
+  events: (LatLon & { type: TripEventType; offsetS: number })[];
+}
+
+export interface TripDetail extends Trip, TripGraphs {
+  tip: string;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export interface ServerInfo {
+  demo: boolean;
+  mailSetUp: boolean;
+  /** Passkeys only work on this origin. */
+  publicUrl: string;
+  tiles: { url: string; attribution: string } | null;
+}

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { ALERT_TYPES, PLATFORMS, SENSITIVITIES, UNITS } from './entities';
+import { LIMITS } from './limits';
+
+/** One line of text. Control characters would break mail headers, terminals and PostgreSQL. */
+function line(label: string, { min = 0, max }: { min?: number; max: number }) {
+  return z
+    .string(`Enter a ${label}`)
+    .overwrite((text) => text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim())
+    .min(min, `Enter a ${label}`)
+    .refine((text) => [...text].length <= max, `Keep the ${label} to ${max} characters`);
+}
+
+function wholeNumber(label: string, { min, max }: { min: number; max: number }, unit: string) {
+  const message = `${label} must be a whole number from ${min} to ${max} ${unit}`;
+  return z.int(message).min(min, message).max(max, message);
+}
+
+const DEVICE_ID_MESSAGE = 'A device ID has 15 digits';
+export const deviceIdInput = z
+  .string(DEVICE_ID_MESSAGE)
+  .overwrite((text) => text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
+  .regex(/^\d{15}$/, DEVICE_ID_MESSAGE);
+
+const EMAIL_MESSAGE = 'Enter an e-mail address such as name@example.com';
+export const emailInput = z
+  .string(EMAIL_MESSAGE)
+  .trim()
+  .toLowerCase()
+  .max(254, EMAIL_MESSAGE)
+  .pipe(z.email(EMAIL_MESSAGE));
+
+export const signInCodeInput = z
+  .string()
+  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'The code has 6 digits');
+
+const id = z.guid('Not a valid id');
+export const bikeRef = z.object({ bikeId: id });
+export const alertRef = z.object({ alertId: id });
+export const tripRef = z.object({ tripId: id });
+export const placeRef = z.object({ placeId: id });
+
+const bikeDetails = z.object({
+  name: line('name', LIMITS.bikeName),
+  model: line('model', LIMITS.bikeModel).nullish(),
+  batteryWh: wholeNumber('Battery capacity', LIMITS.batteryWh, 'Wh'),
+});
+
+export const claimInput = bikeDetails.extend({ deviceId: deviceIdInput });
+
+export const preferencesInput = z.object({
+  alertToggles: z.partialRecord(z.enum(ALERT_TYPES), z.boolean()).optional(),
+  muted: z.boolean().optional(),
+});
+
+export const bikeSettingsInput = bikeDetails
+  .extend({
+    speedLimitKph: wholeNumber('The speed limit', LIMITS.speedLimitKph, 'km/h'),
+    lowBatteryPct: wholeNumber('The low battery threshold', LIMITS.lowBatteryPct, '%'),
+    sensitivity: z.enum(SENSITIVITIES),
+    alertToggles: preferencesInput.shape.alertToggles,
+  })
+  .partial();
+
+export const placeInput = z.object({
+  name: line('name', LIMITS.placeName),
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  radiusM: wholeNumber('The radius', LIMITS.placeRadiusM, 'm'),
+  onEnter: z.boolean(),
+  onExit: z.boolean(),
+});
+
+export const riderInput = z.object({ email: emailInput });
+
+export const accountInput = z
+  .object({ displayName: line('name', LIMITS.displayName), units: z.enum(UNITS) })
+  .partial();
+
+export const pageInput = z.object({
+  cursor: z.string().max(80).nullish(),
+  limit: z.int().min(1).max(LIMITS.pageSize.max).default(LIMITS.pageSize.initial),
+});
+
+export const alertFilterInput = z.object({
+  bikeId: id.optional(),
+  type: z.enum(ALERT_TYPES).optional(),
+});
+
+export const pushTokenRef = z.object({
+  token: z.string().regex(/^[ -~]{1,512}$/, 'A push token is 1 to 512 printable characters'),
+});
+
+export const pushRegistrationInput = pushTokenRef.extend({
+  platform: z.enum(PLATFORMS),
+  timeZone: z.string().max(64).optional(),
+});
+
+export const pushConfirmationInput = pushTokenRef.extend({
+  ids: z.array(id).max(LIMITS.pendingPerPoll),
+});
+
+export const testAlertInput = z.object({
+  delayS: z.int().min(0).max(LIMITS.testAlertDelayS.max).default(0),
+});

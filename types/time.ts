@@ -1,0 +1,17 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** Durations that the rules apply and the app explains. */
+export const TIMING = {
+  overspeedRun: 5 * SECOND,
+  overspeedRearm: 30 * SECOND,
+  parkedAfter: 5 * MINUTE,
+  offlineAfter: 15 * MINUTE,
+  staleFix: 5 * MINUTE,
+  trail: 15 * MINUTE,
+  firstSignal: 10 * MINUTE,
+} as const;
+
+export const CHART_WEEKS = 8;

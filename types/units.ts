@@ -1,0 +1,33 @@
+import type { Units } from './entities';
+
+const KM_PER_MILE = 1.609344;
+
+/** Kilometres to the user's unit; also km/h to mph. */
+export const fromKm = (km: number, units: Units) => (units === 'mi' ? km / KM_PER_MILE : km);
+
+export const speedUnit = (units: Units) => (units === 'mi' ? 'mph' : 'km/h');
+
+export const formatSpeed = (kph: number, units: Units, decimals = 0) =>
+  `${Number(fromKm(kph, units).toFixed(decimals))} ${speedUnit(units)}`;
+
+export const formatDistance = (metres: number, units: Units) =>
+  `${fromKm(metres / 1000, units).toFixed(1)} ${units}`;
+
+/** A peak and its limit, with as many decimals as keep 25.3 from reading "25 in a 25 limit". */
+export function formatPeakAndLimit(peakKph: number, limitKph: number, units: Units) {
+  const differAt = (decimals: number) =>
+    formatSpeed(peakKph, units, decimals) !== formatSpeed(limitKph, units, decimals);
+  const decimals = [0, 1].find(differAt) ?? 2;
+  return {
+    peak: formatSpeed(peakKph, units, decimals),
+    limit: formatSpeed(limitKph, units, decimals),
+  };
+}
+
+export function formatDuration(seconds: number): string {
+  const whole = Math.round(seconds);
+  if (whole < 60) return `${whole} s`;
+  if (whole < 600 && whole % 60) return `${Math.floor(whole / 60)} min ${whole % 60} s`;
+  const minutes = Math.round(whole / 60);
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
