@@ -1,0 +1,76 @@
+import type { AlertType, IncidentEventKind, NoticeReason, TamperEvent } from '@/types/entities';
+import type { LatLon } from '@/types/geo';
+import type { Moment } from './report';
+
+export interface RaiseAlert {
+  kind: 'raise';
+  alertId: string;
+  type: AlertType;
+  time: number;
+  fix: LatLon | null;
+  lastKnownPosition?: boolean;
+  tripId?: string;
+  value?: number;
+  place?: { id: string; name: string };
+  overspeed?: { limitKph: number; startAt: number };
+  event?: TamperEvent;
+}
+
+export interface GrowEpisode {
+  kind: 'growEpisode';
+  alertId: string;
+  peakKph: number;
+  overMs: number;
+  endAt: number;
+}
+
+export interface Sample {
+  time: number;
+  fix: LatLon | null;
+  speedKph: number | null;
+}
+
+export interface TimelineEvent extends Moment {
+  kind: 'timeline';
+  alertId: string;
+  event: IncidentEventKind;
+  actorId?: string;
+}
+
+export interface Notify {
+  kind: 'notify';
+  alertId: string;
+  type: AlertType;
+  reason: NoticeReason;
+}
+
+export interface EndTrip {
+  kind: 'endTrip';
+  tripId: string;
+  startAt: number;
+  endAt: number;
+}
+
+/** What the rules ask to have written. */
+export type Effect =
+  | RaiseAlert
+  | GrowEpisode
+  | TimelineEvent
+  | Notify
+  | EndTrip
+  | ({ kind: 'trace'; alertId: string; seq: number } & Sample)
+  | { kind: 'placeSide'; placeId: string; inside: boolean };
+
+export interface Outcome<Memory> {
+  memory: Memory;
+  effects: Effect[];
+}
+
+export type NewId = () => string;
+
+export function raiseAndNotify(alert: Omit<RaiseAlert, 'kind'>): Effect[] {
+  return [
+    { kind: 'raise', ...alert },
+    { kind: 'notify', alertId: alert.alertId, type: alert.type, reason: 'raised' },
+  ];
+}

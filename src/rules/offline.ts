@@ -1,0 +1,13 @@
+import { MINUTE, TIMING } from '@/types/time';
+
+/** Null until the tracker's first signal. */
+export type ContactMemory = { at: number; silent: boolean } | null;
+
+/** Longer than a parked tracker's reporting interval, so each gets a chance to be heard. */
+const START_UP_GRACE = 6 * MINUTE;
+
+/** The server's own downtime is not the tracker's silence. */
+export function offlineDueAt(contact: ContactMemory, listeningSince: number): number {
+  if (!contact || contact.silent) return Infinity;
+  return Math.max(contact.at + TIMING.offlineAfter, listeningSince + START_UP_GRACE);
+}

@@ -1,0 +1,13 @@
+import { MINUTE } from '@/types/time';
+
+const HOURLY_TO_12_H = Array.from({ length: 12 }, (_, index) => (index + 1) * 60);
+const MINUTES_AFTER = [2, 5, 15, 30, ...HOURLY_TO_12_H];
+
+/** Null once they have stopped. */
+export type Reminders = { since: number; dueAt: number } | null;
+
+/** The first reminder after `now`, so several overdue ones become one. */
+export function nextReminder(since: number, now = since): Reminders {
+  const dueAt = MINUTES_AFTER.map((minutes) => since + minutes * MINUTE).find((at) => at > now);
+  return dueAt === undefined ? null : { since, dueAt };
+}

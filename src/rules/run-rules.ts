@@ -1,0 +1,156 @@
+import type { Bike } from '@/types/entities';
+import { raiseAndNotify, type Effect, type NewId, type Outcome } from './effects';
+import { harshOnReport } from './harsh';
+import { updateLastKnown } from './last-known';
+import { lowBatteryOnReport } from './low-battery';
+import { MARKS } from './marks';
+import type { BikeMemory } from './memory';
+import { offlineDueAt } from './offline';
+import { placeInOrder } from './ordering';
+import { overspeedOnDeleted, overspeedOnNewLimit, overspeedOnReport } from './overspeed';
+import { placesOnReport, type WatchedPlace } from './places';
+import { isGlitch, type Report } from './report';
+import { parkedDueAt, ridingOnReport } from './riding';
+import {
+  tamperOnAcknowledge,
+  tamperOnContactRegained,
+  tamperOnDeleted,
+  tamperOnReport,
+  tamperOnSilence,
+  tamperOnTick,
+} from './tamper';
+import { listTrip, tripDueAt, tripOnReport } from './trip';
+
+export type Input =
+  | { kind: 'contact'; now: number }
+  | { kind: 'report'; report: Report; now: number }
+  | { kind: 'tick'; now: number; listeningSince: number }
+  | { kind: 'acknowledge'; alertId: string; userId: string; now: number }
+  | { kind: 'newLimit' }
+  | { kind: 'deleted'; id: string };
+
+export type RuleSettings = Pick<Bike, 'speedLimitKph' | 'lowBatteryPct' | 'sensitivity'>;
+
+export interface JudgedReport {
+  report: Report;
+  time: number;
+  receivedAt: number;
+  marks: number;
+  overMs: number;
+}
+
+interface Run extends Outcome<BikeMemory> {
+  places: WatchedPlace[];
+  reports: JudgedReport[];
+}
+
+/** Runs every rule over a bike's inputs, in order. It changes none of its arguments. */
+export function runRules(
+  bike: RuleSettings & { memory: BikeMemory; places: WatchedPlace[] },
+  inputs: Input[],
+  newId: NewId,
+): Run {
+  const run: Run = { memory: { ...bike.memory }, places: bike.places, effects: [], reports: [] };
+  const { memory } = run;
+  for (const input of inputs) {
+    const firstEffect = run.effects.length;
+    switch (input.kind) {
+      case 'contact':
+        if (memory.contact?.silent) {
+          run.effects.push(...tamperOnContactRegained(memory.tamper, input.now));
+        }
+        memory.contact = { at: Math.max(input.now, memory.contact?.at ?? 0), silent: false };
+        break;
+      case 'report':
+        onReport(run, input.report, input.now, bike, newId);
+        break;
+      case 'tick':
+        onTick(run, input.now, input.listeningSince, newId);
+        break;
+      case 'acknowledge':
+        memory.tamper = take(run, tamperOnAcknowledge(memory.tamper, input));
+        break;
+      case 'newLimit':
+        memory.overspeed = overspeedOnNewLimit(memory.overspeed);
+        break;
+      case 'deleted':
+        memory.overspeed = overspeedOnDeleted(memory.overspeed, input.id);
+        memory.tamper = tamperOnDeleted(memory.tamper, input.id);
+        if (memory.trip?.id === input.id) memory.trip = null;
+        break;
+    }
+    situateAlerts(run.effects.slice(firstEffect), memory);
+  }
+  return run;
+}
+
+function onReport(run: Run, report: Report, now: number, settings: RuleSettings, newId: NewId) {
+  const { memory } = run;
+  const firstEffect = run.effects.length;
+  const { memory: order, reading } = placeInOrder(memory.order, report, now);
+  const { time, fix, late, offClock } = reading;
+  const { speedKph } = report;
+  let overMs = 0;
+  memory.order = order;
+  memory.storedUpTo = Math.max(memory.storedUpTo, time);
+
+  if (!late) {
+    memory.known = updateLastKnown(memory.known, reading);
+    if (!isGlitch(report)) memory.riding = ridingOnReport(memory.riding, reading);
+    if (!isGlitch(report) && !offClock) {
+      memory.trip = take(run, tripOnReport(memory.trip, reading, newId));
+      memory.harsh = take(run, harshOnReport(memory.harsh, reading, settings.sensitivity, newId));
+      if (speedKph !== null) {
+        const sample = { time, fix, speedKph };
+        const outcome = overspeedOnReport(memory.overspeed, sample, settings.speedLimitKph, newId);
+        memory.overspeed = take(run, outcome);
+        overMs = outcome.overMs;
+      }
+    }
+    const battery = lowBatteryOnReport(memory.lowBattery, reading, settings.lowBatteryPct, newId);
+    memory.lowBattery = take(run, battery);
+    run.places = take(run, placesOnReport(run.places, reading, newId));
+  }
+
+  const wasTampered = memory.tamper.incident !== null;
+  memory.tamper = take(run, tamperOnReport(memory.tamper, reading, memory.known.fix, newId));
+  if (wasTampered && !memory.tamper.incident) memory.riding = null;
+
+  let marks = offClock ? MARKS.offClock : 0;
+  for (const effect of run.effects.slice(firstEffect)) {
+    if (effect.kind === 'raise') marks |= MARKS[effect.type] ?? 0;
+  }
+  run.reports.push({ report, time, receivedAt: now, marks, overMs });
+}
+
+function onTick(run: Run, now: number, listeningSince: number, newId: NewId) {
+  const { memory } = run;
+  if (parkedDueAt(memory.riding) <= now) memory.riding = null;
+  if (tripDueAt(memory.trip) <= now) memory.trip = take(run, listTrip(memory.trip));
+  if (memory.contact && offlineDueAt(memory.contact, listeningSince) <= now) {
+    memory.contact = { ...memory.contact, silent: true };
+    const alert = { alertId: newId(), type: 'offline', time: now, fix: null } as const;
+    const silence = tamperOnSilence(memory.tamper, now);
+    const incidentSpeaks = silence.effects.some(({ kind }) => kind === 'notify');
+    run.effects.push(
+      ...(incidentSpeaks ? [{ kind: 'raise', ...alert } as const] : raiseAndNotify(alert)),
+    );
+    memory.tamper = take(run, silence);
+  }
+  memory.tamper = take(run, tamperOnTick(memory.tamper, now));
+}
+
+/** Gives each new alert its trip, and the last known position if it has no fix. */
+function situateAlerts(effects: Effect[], { known, trip }: BikeMemory) {
+  for (const alert of effects) {
+    if (alert.kind !== 'raise') continue;
+    if (trip && !trip.listed && alert.time >= trip.startAt) alert.tripId = trip.id;
+    alert.lastKnownPosition = !alert.fix && known.fix !== null;
+    alert.fix ??= known.fix;
+  }
+}
+
+function take<Memory>(run: Run, { memory, effects }: Outcome<Memory>): Memory {
+  run.effects.push(...effects);
+  return memory;
+}
