@@ -39,15 +39,18 @@ async function buildIfChanged(name, sources, build) {
 
 async function buildServer() {
   const esbuild = await import('esbuild');
+  for (const file of fs.existsSync('dist') ? fs.readdirSync('dist') : []) {
+    if (file.endsWith('.mjs')) fs.rmSync(`dist/${file}`);
+  }
   await esbuild.build({
     entryPoints: { cli: 'src/cli/main.ts' },
     outdir: 'dist',
     outExtension: { '.js': '.mjs' },
     bundle: true,
+    splitting: true,
     packages: 'external',
     platform: 'node',
     format: 'esm',
-    banner: { js: '#!/usr/bin/env node' },
   });
 }
 

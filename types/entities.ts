@@ -159,8 +159,17 @@ export type Channel = 'app' | 'email';
 /** `sent` means confirmed by a device, or accepted by the SMTP server. */
 export type DeliveryStatus = 'pending' | 'retrying' | 'sent' | 'failed' | 'notSetUp' | 'cancelled';
 
-export type IncidentEventKind =
-  TamperEvent | 'moving' | 'silent' | 'contact' | 'acknowledged' | 'cleared' | 'superseded';
+export const INCIDENT_EVENT_KINDS = [
+  'tamper',
+  'powerCut',
+  'moving',
+  'silent',
+  'contact',
+  'acknowledged',
+  'cleared',
+  'superseded',
+] as const;
+export type IncidentEventKind = (typeof INCIDENT_EVENT_KINDS)[number];
 
 export type TimelineEntry = { id: string; at: Date } & (
   | { kind: IncidentEventKind; actor: string | null }

@@ -1,7 +1,8 @@
 import type { AlertType, TripEventType } from '@/types/entities';
 
 /** What the rules made of a report, stored with it as bits, so that a trip agrees with its alerts. */
-export const MARKS: Record<TripEventType | 'offClock', number> & Partial<Record<AlertType, number>> = {
+export const MARKS: Record<TripEventType | 'offClock', number> &
+  Partial<Record<AlertType, number>> = {
   overspeed: 1,
   harshAccel: 2,
   harshBrake: 4,

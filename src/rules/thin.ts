@@ -1,5 +1,9 @@
 /** Keeps the ends, and of each group of points between them the one with the highest rank. */
-export function thin<Point>(points: Point[], most: number, rank: (point: Point) => number = () => 0) {
+export function thin<Point>(
+  points: Point[],
+  most: number,
+  rank: (point: Point) => number = () => 0,
+) {
   if (points.length <= most) return points;
   const inner = points.slice(1, -1);
   const groupSize = Math.ceil(inner.length / (most - 2));

@@ -14,7 +14,9 @@ export interface TripPoint extends Pick<Report, 'lat' | 'lon' | 'speedKph' | 'ba
 }
 
 type TimedFix = LatLon & { time: number };
-export type TripFigures = Omit<Trip, 'id' | 'bikeId' | 'startAt' | 'endAt'> & { graphs: TripGraphs };
+export type TripFigures = Omit<Trip, 'id' | 'bikeId' | 'startAt' | 'endAt'> & {
+  graphs: TripGraphs;
+};
 
 /** The braking that ends a trip comes after its last riding report. */
 export const FINAL_STOP = 10 * SECOND;

@@ -1,0 +1,68 @@
+#!/usr/bin/env node
+import { Command, InvalidArgumentError } from 'commander';
+import { version } from '@/package.json';
+import { withoutQuery } from '@/src/db/errors';
+import { LIMITS } from '@/types/limits';
+import { SCENARIOS } from './support/scenarios';
+
+function positiveNumber(text: string): number {
+  if (Number(text) > 0) return Number(text);
+  throw new InvalidArgumentError('Give a number above 0.');
+}
+
+// Each command is loaded when it is run, so that a quick one does not wait for the server's code.
+const program = new Command('ebike-tracker').version(version).showHelpAfterError();
+
+program
+  .command('serve')
+  .description('run the server and the web app; settings come from the environment')
+  .action(async () => (await import('./serve')).serve());
+
+program
+  .command('demo')
+  .description('run on an in-memory database, with a simulated tracker and the code 123456')
+  .action(async () => (await import('./demo')).demo());
+
+const device = program.command('device').description('manage the trackers of a running server');
+const deviceCommand = (usage: string, description: string) =>
+  device
+    .command(usage)
+    .description(description)
+    .option('--url <url>', 'another server than the one on DATA_DIR; needs OPERATOR_TOKEN')
+    .option('--json', 'print JSON');
+deviceCommand('add <id...>', 'register a tracker and print its key')
+  .option('--firmware <version>', 'shown in Bike Settings')
+  .action(async (id, options) => (await import('./device')).add(id, options));
+deviceCommand('list', 'show firmware, last contact and last refusal').action(async (options) =>
+  (await import('./device')).list(options),
+);
+deviceCommand('rotate <id...>', 'replace a tracker’s key').action(async (id, options) =>
+  (await import('./device')).rotate(id, options),
+);
+deviceCommand('remove <id...>', 'forget an unpaired tracker').action(async (id, options) =>
+  (await import('./device')).remove(id, options),
+);
+
+program
+  .command('simulate')
+  .description('play reports to a running server')
+  .argument('<source>', `a JSON Lines file, or a scenario: ${Object.keys(SCENARIOS).join(', ')}`)
+  .option('--speed <times>', 'how much faster than real time', positiveNumber, 1)
+  .option('--device <id>', 'a paired device (default: the file’s, or the demo’s 356938035643809)')
+  .option('--key <key>', 'its key; the demo needs none')
+  .option('--url <url>', 'the server (default: the one on DATA_DIR, or HOST and PORT)')
+  .option('--keep-times', 'send a file’s own times instead of dating the ride now')
+  .action(async (source, options) => (await import('./simulate')).simulate(source, options));
+
+program
+  .command('replay')
+  .description('print the alerts and trips that a file of reports gives; needs no server')
+  .argument('<file>', 'JSON Lines, one report a line')
+  .option('--limit <kph>', 'the speed limit', positiveNumber, LIMITS.speedLimitKph.initial)
+  .option('--json', 'print {alerts, trips} as JSON')
+  .action(async (file, options) => (await import('./replay')).replay(file, options));
+
+program.parseAsync().catch((error) => {
+  console.error(withoutQuery(error).message);
+  process.exit(1);
+});

@@ -1,0 +1,100 @@
+import { eq, min } from 'drizzle-orm';
+import { openInMemory } from '@/src/db/embedded';
+import { alerts, bikes, trips, users } from '@/src/db/schema';
+import type { Report } from '@/src/rules/report';
+import type { Core } from '@/src/server/core';
+import { storeSubmissions, type Submission } from '@/src/server/ingest/store';
+import { loadAlerts } from '@/src/server/services/alert-view';
+import { runDueTimers } from '@/src/server/services/bike-state/timers';
+import { addDevice } from '@/src/server/services/devices';
+import { terminalMailer } from '@/src/server/services/mailer';
+import { claimDevice } from '@/src/server/services/pairing';
+import { listTrips } from '@/src/server/services/trips';
+import { ALERT_TITLES, describeAlert } from '@/types/alert-wording';
+import type { Alert, Trip } from '@/types/entities';
+import { bikeSettingsInput } from '@/types/inputs';
+import { MINUTE, TIMING } from '@/types/time';
+import { formatDistance, formatDuration, formatSpeed } from '@/types/units';
+import { MIGRATIONS_DIR } from './support/package-paths';
+import { readReportFile } from './support/report-file';
+
+const RUN_ON = 6 * MINUTE;
+const REPORTS_PER_TRANSACTION = 2000;
+const OWNER = { userId: 'replay', email: 'replay@localhost' };
+
+export async function replay(file: string, options: { limit: number; json?: boolean }) {
+  const limit = bikeSettingsInput.safeParse({ speedLimitKph: options.limit });
+  if (limit.error) throw new Error(`--limit: ${limit.error.issues[0]?.message}`);
+  const { deviceId, reports } = await readReportFile(file);
+
+  const database = await openInMemory(MIGRATIONS_DIR);
+  const { db } = database;
+  const clock = { now: reports.find(({ ts }) => ts !== null)?.ts ?? Date.now() };
+  const core: Core = {
+    db,
+    now: () => clock.now,
+    listeningSince: 0,
+    mailer: terminalMailer,
+    publicUrl: '',
+    demo: true,
+  };
+  const bikeId = await pairBike(core, deviceId);
+  await db.update(bikes).set(limit.data).where(eq(bikes.id, bikeId));
+  await play(core, clock, deviceId, reports);
+
+  const ids = (await db.select({ id: alerts.id }).from(alerts)).map(({ id }) => id);
+  const result = {
+    alerts: (await loadAlerts(db, ids)).reverse(),
+    trips: (await listTrips(db, { bikeId, limit: await db.$count(trips) })).items.reverse(),
+  };
+  await database.close();
+  console.log(options.json ? JSON.stringify(result) : describe(result));
+}
+
+async function pairBike(core: Core, deviceId: string) {
+  const createdAt = new Date(core.now());
+  const { userId: id, email } = OWNER;
+  await core.db
+    .insert(users)
+    .values({ id, email, name: id, emailVerified: true, createdAt, updatedAt: createdAt });
+  await addDevice(core.db, deviceId);
+  return claimDevice(core, OWNER, { deviceId, name: 'Replay', batteryWh: 500 });
+}
+
+async function play(core: Core, clock: { now: number }, deviceId: string, reports: Report[]) {
+  const waiting: Submission[] = [];
+  async function catchUp(to: number) {
+    if (waiting.length > 0) await storeSubmissions(core, waiting.splice(0));
+    for (;;) {
+      const [next] = await core.db.select({ dueAt: min(bikes.dueAt) }).from(bikes);
+      if (!next?.dueAt || next.dueAt.getTime() > to) return;
+      clock.now = Math.max(clock.now, next.dueAt.getTime());
+      await runDueTimers(core);
+    }
+  }
+
+  for (const report of reports) {
+    const receivedAt = Math.max(clock.now, report.ts ?? 0);
+    // Only a silence lets a timer decide what the next report would not.
+    const silence = receivedAt - clock.now >= TIMING.parkedAfter;
+    if (silence || waiting.length >= REPORTS_PER_TRANSACTION) await catchUp(receivedAt);
+    clock.now = receivedAt;
+    waiting.push({ deviceId, keyHash: null, reports: [report], receivedAt });
+  }
+  await catchUp(clock.now + RUN_ON);
+}
+
+function describe({ alerts, trips }: { alerts: Alert[]; trips: Trip[] }): string {
+  const time = (at: Date) => at.toISOString().replace(/\.\d+/, '');
+  const alertLine = (alert: Alert) =>
+    `  ${time(alert.ts)}  ${ALERT_TITLES[alert.type].padEnd(18)}  ${describeAlert(alert, 'km')}` +
+    (alert.type === 'overspeed' ? `, ${formatDuration(alert.secondsOver)} over` : '');
+  const tripLine = (trip: Trip) =>
+    `  ${time(trip.startAt)}  ${formatDistance(trip.distanceM, 'km')} in ${formatDuration(trip.durationS)}, average ${formatSpeed(trip.avgKph, 'km')}, eco score ${trip.ecoScore}`;
+  return [
+    `Alerts: ${alerts.length}`,
+    ...alerts.map(alertLine),
+    `Trips: ${trips.length}`,
+    ...trips.map(tripLine),
+  ].join('\n');
+}

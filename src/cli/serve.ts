@@ -1,0 +1,28 @@
+import { readSettings } from '@/src/server/settings';
+import { writeOperatorFile } from './support/operator-file';
+import { CLI, MIGRATIONS_DIR } from './support/package-paths';
+import { reachAdvice, runServer } from './support/run-server';
+
+export async function serve() {
+  const settings = readSettings(process.env);
+  const { DATABASE_URL, DATA_DIR, SMTP_URL } = settings;
+  const database = DATABASE_URL
+    ? await (await import('@/src/db/postgres')).openPostgres(DATABASE_URL, MIGRATIONS_DIR)
+    : await (await import('@/src/db/embedded')).openEmbedded(DATA_DIR, MIGRATIONS_DIR);
+  const { url, core, operatorToken } = await runServer(settings, database, false);
+  writeOperatorFile(DATA_DIR, { url, token: operatorToken });
+
+  const lines = [
+    `Electric Bike Tracker is running at ${core.publicUrl}`,
+    `Data is in ${DATABASE_URL ? 'the PostgreSQL database at DATABASE_URL' : DATA_DIR}.`,
+    '',
+    `1. Add a tracker, in another terminal: ${CLI} device add <15-digit ID>`,
+    '2. Give the tracker the URL that this prints.',
+    '3. Open the app, sign in and add the bike.',
+    ...(SMTP_URL
+      ? []
+      : ['', 'SMTP_URL is not set: sign-in codes are printed here, and no tamper mail is sent.']),
+    ...reachAdvice(settings),
+  ];
+  console.log(lines.join('\n'));
+}

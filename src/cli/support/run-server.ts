@@ -1,0 +1,40 @@
+import type { Database } from '@/src/db/database';
+import { isLoopback } from '@/src/server/address';
+import { startServer } from '@/src/server/server';
+import type { Settings } from '@/src/server/settings';
+import { WEB_DIR } from './package-paths';
+
+/** Runs the server on the system clock until a signal asks it to stop. */
+export async function runServer(settings: Settings, database: Database, demo: boolean) {
+  const server = await startServer({
+    settings,
+    database,
+    demo,
+    webDir: WEB_DIR,
+    now: Date.now,
+  }).catch(async (error: NodeJS.ErrnoException) => {
+    await database.close();
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${settings.PORT} is in use. Stop what is using it, or set PORT.`);
+  });
+  server.sweeps.start();
+
+  let stopping: Promise<void> | undefined;
+  const stop = async () => {
+    await server.close();
+    await database.close();
+    process.exit(0);
+  };
+  // npm passes Ctrl-C on, so one key press can arrive twice.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
+  return server;
+}
+
+export function reachAdvice({ HOST, PUBLIC_URL }: Settings): string[] {
+  if (!isLoopback(HOST) || PUBLIC_URL) return [];
+  return [
+    '',
+    `Only this machine can reach ${HOST}. For trackers and phones on your network, start with`,
+    'HOST=0.0.0.0. For the internet, put an HTTPS proxy in front and set PUBLIC_URL.',
+  ];
+}

@@ -1,0 +1,62 @@
+import type { Report } from '@/src/rules/report';
+import { SECOND } from '@/types/time';
+
+/** So many seconds at one speed. At 0 km/h the ignition is off. The event is its first report's. */
+type Leg = [seconds: number, kph: number, event?: Report['event']];
+
+const cruise = (seconds: number): Leg[] =>
+  Array.from({ length: seconds / 20 }, (_, index) => [20, 18 + ((index * 3) % 6)]);
+
+export const SCENARIOS = {
+  /** 3 km, then parked for long enough to list the trip. */
+  ride: [[5, 10], ...cruise(520), [5, 8], [305, 0]],
+  speeding: [...cruise(20), [10, 29], [10, 32], ...cruise(40), [5, 0]],
+  theft: [[5, 0], [10, 0, 'tamper'], [5, 12], ...cruise(80), [5, 0]],
+  tour: [
+    [5, 12],
+    [15, 21],
+    [5, 29],
+    [10, 32],
+    [5, 27],
+    ...cruise(20),
+    [5, 9],
+    [15, 0],
+    [5, 0, 'tamper'],
+  ],
+} satisfies Record<string, Leg[]>;
+
+const START = { lat: 51.501, lon: -0.142 };
+const INTERVAL_S = 5;
+const METRES_PER_DEGREE = 111_195;
+const BATTERY_PCT_PER_KM = 2.4;
+
+/** Reports 5 s apart along a winding road, the first at `startAt`. */
+export function scenarioReports(legs: Leg[], startAt: number): Report[] {
+  const reports: Report[] = [];
+  let { lat, lon } = START;
+  let riddenM = 0;
+  for (const [seconds, speedKph, event = 'none'] of legs) {
+    for (let elapsed = 0; elapsed < seconds; elapsed += INTERVAL_S) {
+      const metres = (speedKph / 3.6) * INTERVAL_S;
+      riddenM += metres;
+      const heading = 70 + 45 * Math.sin(riddenM / 130) + riddenM / 18;
+      const radians = (heading * Math.PI) / 180;
+      lat += (metres * Math.cos(radians)) / METRES_PER_DEGREE;
+      lon += (metres * Math.sin(radians)) / METRES_PER_DEGREE / Math.cos((lat * Math.PI) / 180);
+      const accelMs2 = (speedKph - (reports.at(-1)?.speedKph ?? 0)) / 3.6 / INTERVAL_S;
+      reports.push({
+        ts: startAt + reports.length * INTERVAL_S * SECOND,
+        lat: Number(lat.toFixed(6)),
+        lon: Number(lon.toFixed(6)),
+        speedKph,
+        headingDeg: Math.round(heading) % 360,
+        batteryPct: Math.round(82 - (riddenM / 1000) * BATTERY_PCT_PER_KM),
+        accelMs2: Number(accelMs2.toFixed(2)),
+        lateralMs2: 0,
+        ignition: speedKph > 0,
+        event: elapsed === 0 ? event : 'none',
+      });
+    }
+  }
+  return reports;
+}

@@ -1,0 +1,105 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { AlertType, IncidentEventKind, IncidentStatus, TamperEvent } from '@/types/entities';
+import { userId, users } from './accounts';
+import { bikeId, places } from './bikes';
+import { CASCADE, instant } from './columns';
+
+/** Orders the rows that share a time. */
+export const sequence = () => bigint({ mode: 'number' }).generatedAlwaysAsIdentity();
+
+export const alerts = pgTable(
+  'alerts',
+  {
+    id: uuid().primaryKey(),
+    seq: sequence(),
+    bikeId: bikeId(),
+    type: text().$type<AlertType>().notNull(),
+    ts: instant().notNull(),
+    lat: doublePrecision(),
+    lon: doublePrecision(),
+    lastKnownPosition: boolean().notNull(),
+    value: doublePrecision(),
+    placeId: uuid().references(() => places.id, { onDelete: 'set null' }),
+    placeName: text(),
+    /** No foreign key: the trip is listed later, or never if it is too short. */
+    tripId: uuid(),
+    // Overspeed
+    limitKph: integer(),
+    secondsOver: doublePrecision(),
+    startAt: instant(),
+    endAt: instant(),
+    // Tamper
+    event: text().$type<TamperEvent>(),
+    status: text().$type<IncidentStatus>(),
+    reportCount: integer(),
+    acknowledgedAt: instant(),
+    acknowledgedBy: text().references(() => users.id, { onDelete: 'set null' }),
+    clearedAt: instant(),
+  },
+  (table) => [
+    index().on(table.bikeId, table.type, table.ts, table.seq),
+    index()
+      .on(table.placeId)
+      .where(sql`${table.placeId} is not null`),
+    index()
+      .on(table.acknowledgedBy)
+      .where(sql`${table.acknowledgedBy} is not null`),
+  ],
+);
+
+const alertId = () =>
+  uuid()
+    .notNull()
+    .references(() => alerts.id, CASCADE);
+
+/** A row until the member reads the alert, so that counting the unread never scans the read. */
+export const unreadAlerts = pgTable(
+  'unread_alerts',
+  {
+    alertId: alertId(),
+    userId: userId(),
+    bikeId: uuid().notNull(),
+    type: text().$type<AlertType>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.alertId, table.userId] }),
+    index().on(table.userId, table.bikeId, table.type),
+  ],
+);
+
+/** An episode's speed trace or an incident's trail. It outlives the positions. */
+export const tracePoints = pgTable(
+  'trace_points',
+  {
+    alertId: alertId(),
+    seq: integer().notNull(),
+    ts: instant().notNull(),
+    lat: doublePrecision(),
+    lon: doublePrecision(),
+    speedKph: doublePrecision(),
+  },
+  (table) => [primaryKey({ columns: [table.alertId, table.seq] })],
+);
+
+export const incidentEvents = pgTable(
+  'incident_events',
+  {
+    alertId: alertId(),
+    seq: sequence(),
+    kind: text().$type<IncidentEventKind>().notNull(),
+    at: instant().notNull(),
+    receivedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.alertId, table.kind, table.seq] })],
+);

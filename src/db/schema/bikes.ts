@@ -1,0 +1,90 @@
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  json,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { BikeMemory } from '@/src/rules/memory';
+import { SENSITIVITIES, type AlertToggles, type Role } from '@/types/entities';
+import { LIMITS } from '@/types/limits';
+import { userId, users } from './accounts';
+import { CASCADE, instant } from './columns';
+
+export const devices = pgTable('devices', {
+  deviceId: text().primaryKey(),
+  keyHash: text().notNull(),
+  firmware: text(),
+  /** While the device is paired, its bike's memory has the newer time. */
+  lastSeenAt: instant(),
+  lastRefusal: text(),
+  lastRefusalAt: instant(),
+});
+
+export const bikes = pgTable(
+  'bikes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ownerId: userId(),
+    deviceId: text()
+      .notNull()
+      .unique()
+      .references(() => devices.deviceId),
+    name: text().notNull(),
+    model: text(),
+    batteryWh: integer().notNull(),
+    speedLimitKph: integer().notNull().default(LIMITS.speedLimitKph.initial),
+    lowBatteryPct: integer().notNull().default(LIMITS.lowBatteryPct.initial),
+    sensitivity: text({ enum: SENSITIVITIES }).notNull().default('normal'),
+    memory: json().$type<BikeMemory>().notNull(),
+    /** No timer of this bike is due before this. */
+    dueAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.ownerId), index().on(table.dueAt)],
+);
+
+export const bikeId = () =>
+  uuid()
+    .notNull()
+    .references(() => bikes.id, CASCADE);
+
+export const members = pgTable(
+  'members',
+  {
+    bikeId: bikeId(),
+    invitedEmail: text().notNull(),
+    /** Null while the invitation is pending. */
+    userId: text().references(() => users.id, CASCADE),
+    role: text().$type<Role>().notNull(),
+    /** A type that is absent is on. */
+    alertToggles: jsonb().$type<Partial<AlertToggles>>().notNull().default({}),
+    muted: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.bikeId, table.invitedEmail] }),
+    index().on(table.userId),
+    index().on(table.invitedEmail),
+  ],
+);
+
+export const places = pgTable(
+  'places',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    bikeId: bikeId(),
+    name: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lon: doublePrecision().notNull(),
+    radiusM: integer().notNull(),
+    onEnter: boolean().notNull(),
+    onExit: boolean().notNull(),
+    insideNow: boolean(),
+  },
+  (table) => [index().on(table.bikeId)],
+);

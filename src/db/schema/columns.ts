@@ -1,0 +1,5 @@
+import { timestamp } from 'drizzle-orm/pg-core';
+
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const CASCADE = { onDelete: 'cascade' } as const;

@@ -1,0 +1,66 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { PLATFORMS, type Channel, type DeliveryStatus, type NoticeReason } from '@/types/entities';
+import { sessions, userId } from './accounts';
+import { alerts, sequence } from './alerts';
+import { CASCADE, instant } from './columns';
+
+/** One notice to one member on one channel. */
+export const deliveries = pgTable(
+  'deliveries',
+  {
+    id: uuid().primaryKey(),
+    seq: sequence(),
+    /** Null for a test alert. */
+    alertId: uuid().references(() => alerts.id, CASCADE),
+    userId: userId(),
+    channel: text().$type<Channel>().notNull(),
+    reason: text().$type<NoticeReason>().notNull(),
+    status: text().$type<DeliveryStatus>().notNull(),
+    createdAt: instant().notNull(),
+    /** When the outbox next takes it: a first try, a retry, or the end of a lease. */
+    dueAt: instant(),
+    attempts: integer().notNull().default(0),
+    sentAt: instant(),
+  },
+  (table) => [
+    index().on(table.alertId),
+    index().on(table.userId, table.channel, table.reason, table.seq),
+    index()
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+  ],
+);
+
+export const pushTokens = pgTable(
+  'push_tokens',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userId(),
+    /** Signing out deletes the session, and with it this device's token. */
+    sessionId: text()
+      .notNull()
+      .references(() => sessions.id, CASCADE),
+    token: text().notNull(),
+    platform: text({ enum: PLATFORMS }).notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [unique().on(table.userId, table.token), index().on(table.sessionId)],
+);
+
+/** The app deliveries that each device has yet to confirm. */
+export const pushInbox = pgTable(
+  'push_inbox',
+  {
+    tokenId: uuid()
+      .notNull()
+      .references(() => pushTokens.id, CASCADE),
+    deliveryId: uuid()
+      .notNull()
+      .references(() => deliveries.id, CASCADE),
+  },
+  (table) => [
+    primaryKey({ columns: [table.tokenId, table.deliveryId] }),
+    index().on(table.deliveryId),
+  ],
+);

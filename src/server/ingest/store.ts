@@ -1,0 +1,95 @@
+import { anyOf } from '@/src/db/bulk';
+import type { Db } from '@/src/db/database';
+import { bikes, devices } from '@/src/db/schema';
+import type { Report } from '@/src/rules/report';
+import type { Input } from '@/src/rules/run-rules';
+import type { Core } from '../core';
+import { advanceBikes } from '../services/bike-state/advance';
+import { lockBikes, type LockedBike } from '../services/bike-state/lock';
+import { SeenReports } from './duplicates';
+import { unknownDeviceOrKey, type Refusal } from './refusal';
+
+export interface Submission {
+  deviceId: string;
+  /** Null where keys are not in use. */
+  keyHash: string | null;
+  reports: Report[];
+  receivedAt: number;
+}
+
+export interface Counts {
+  stored: number;
+  duplicate: number;
+  dropped: number;
+}
+
+const hasKey = ({ keyHash }: Submission, device: { keyHash: string }) =>
+  keyHash === null || keyHash === device.keyHash;
+
+/** One transaction: the reports, the state they lead to, their alerts and those alerts' deliveries. */
+export function storeSubmissions<Each extends Submission>(core: Core, submissions: Each[]) {
+  return core.db.transaction(async (tx) => {
+    const answers = new Map<Each, Counts | Refusal>();
+    const deviceIds = submissions.map(({ deviceId }) => deviceId);
+    const locked = await lockBikes(tx, anyOf(bikes.deviceId, deviceIds));
+    const bikeOf = new Map(locked.map((bike) => [bike.deviceId, bike]));
+
+    const accepted: [Each, LockedBike][] = [];
+    const unpaired: Each[] = [];
+    for (const submission of submissions) {
+      const bike = bikeOf.get(submission.deviceId);
+      if (!bike) unpaired.push(submission);
+      else if (hasKey(submission, bike)) accepted.push([submission, bike]);
+      else answers.set(submission, unknownDeviceOrKey());
+    }
+
+    const seen = await SeenReports.load(
+      tx,
+      accepted.flatMap(([{ reports }, { id: bikeId, memory }]) =>
+        reports.flatMap(({ ts }) => (ts !== null && ts <= memory.storedUpTo ? { bikeId, ts } : [])),
+      ),
+    );
+    const inputsOf = new Map<LockedBike, Input[]>();
+    for (const [submission, bike] of accepted) {
+      const { reports, receivedAt: now } = submission;
+      const fresh = reports
+        .flatMap((report) => seen.admit(bike.id, report, now) ?? [])
+        .sort((a, b) => (a.ts ?? now) - (b.ts ?? now));
+      const inputs = inputsOf.get(bike) ?? [];
+      if (reports.length > 0) inputs.push({ kind: 'contact', now });
+      for (const report of fresh) inputs.push({ kind: 'report', report, now });
+      inputsOf.set(bike, inputs);
+      const stored = fresh.length;
+      answers.set(submission, { stored, duplicate: reports.length - stored, dropped: 0 });
+    }
+    await advanceBikes(tx, core, inputsOf);
+    if (unpaired.length > 0) await dropUnpaired(tx, core, unpaired, answers);
+    return answers;
+  });
+}
+
+async function dropUnpaired<Each extends Submission>(
+  tx: Db,
+  core: Core,
+  submissions: Each[],
+  answers: Map<Each, Counts | Refusal>,
+) {
+  const isAmong = (some: Submission[]) =>
+    anyOf(
+      devices.deviceId,
+      some.map(({ deviceId }) => deviceId),
+    );
+  const known = await tx.select().from(devices).where(isAmong(submissions));
+  const deviceOf = new Map(known.map((device) => [device.deviceId, device]));
+  const heard = submissions.filter((submission) => {
+    const device = deviceOf.get(submission.deviceId);
+    const genuine = device && hasKey(submission, device);
+    const counts = { stored: 0, duplicate: 0, dropped: submission.reports.length };
+    answers.set(submission, genuine ? counts : unknownDeviceOrKey());
+    return genuine;
+  });
+  await tx
+    .update(devices)
+    .set({ lastSeenAt: new Date(core.now()) })
+    .where(isAmong(heard));
+}

@@ -1,0 +1,73 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '@/src/db/database';
+import { alerts, unreadAlerts } from '@/src/db/schema';
+import {
+  ALERT_TYPES,
+  type Alert,
+  type AlertSummary,
+  type AlertType,
+  type Page,
+} from '@/types/entities';
+import { LIMITS } from '@/types/limits';
+import { DAY } from '@/types/time';
+import type { Core } from '../core';
+import type { Membership } from './access';
+import { loadAlerts } from './alert-view';
+import { cutPage, readCursor } from './paging';
+import { showsInFeed } from './toggles';
+
+/**
+ * A feed merges one short index scan for each bike and type that it shows, so neither a long
+ * history nor a rare type among many slows it.
+ */
+function strands(memberships: Membership[], types: readonly AlertType[] = ALERT_TYPES) {
+  const pairs = memberships.flatMap((member) =>
+    types.filter((type) => showsInFeed(member, type)).map((type) => [member.bikeId, type]),
+  );
+  const column = (index: number) => sql.param(pairs.map((pair) => pair[index]));
+  return sql`unnest(${column(0)}::uuid[], ${column(1)}::text[]) as strand(bike_id, type)`;
+}
+
+export async function listAlerts(
+  db: Db,
+  memberships: Membership[],
+  { type, cursor, limit }: { type?: AlertType; cursor?: string | null; limit: number },
+): Promise<Page<Alert>> {
+  const after = readCursor(cursor, /^\d{1,15}$/);
+  const { rows } = await db.execute<{ id: string; time: number; seq: string }>(sql`
+    select id, (extract(epoch from ts) * 1000)::float8 as time, newest.seq::text
+    from ${strands(memberships, type && [type])}, lateral (
+      select id, ts, seq from ${alerts}
+      where bike_id = strand.bike_id and type = strand.type
+        ${after ? sql`and (ts, seq) < (${after.time}, ${after.key})` : sql``}
+      order by ts desc, seq desc limit ${limit + 1}
+    ) newest
+    order by ts desc, newest.seq desc limit ${limit + 1}`);
+  const { items, nextCursor } = cutPage(rows, limit, ({ time, seq }) => [time, seq]);
+  const ids = items.map(({ id }) => id);
+  return { items: await loadAlerts(db, ids), nextCursor };
+}
+
+export async function summariseAlerts(
+  core: Core,
+  userId: string,
+  memberships: Membership[],
+): Promise<AlertSummary> {
+  const weekAgo = new Date(core.now() - 7 * DAY).toISOString();
+  const cap = LIMITS.countCap;
+  const countOf = (table: typeof alerts | typeof unreadAlerts, condition: unknown) => sql`(
+    select count(*)::int from (
+      select from ${strands(memberships)}, lateral (
+        select from ${table}
+        where bike_id = strand.bike_id and type = strand.type and ${condition} limit ${cap}
+      ) some_rows limit ${cap}
+    ) capped)`;
+  const { rows } = await core.db.execute<{ unread: number; week: number; open: number }>(sql`
+    select ${countOf(unreadAlerts, sql`user_id = ${userId}`)} as unread,
+      ${countOf(alerts, sql`ts >= ${weekAgo}`)} as week,
+      (select count(*)::int from bikes
+        where id = any(${sql.param(memberships.map(({ bikeId }) => bikeId))})
+          and memory #>> '{tamper,incident,status}' = 'open') as open`);
+  const [{ unread, week, open }] = rows as [(typeof rows)[number]];
+  return { unread, openIncidents: open, lastSevenDays: week };
+}

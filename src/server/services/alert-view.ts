@@ -1,0 +1,59 @@
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { anyOf } from '@/src/db/bulk';
+import type { Db } from '@/src/db/database';
+import { alerts, bikes, members, trips, unreadAlerts, users } from '@/src/db/schema';
+import type { Alert } from '@/types/entities';
+
+const readBy = sql<string[]>`array(
+  select m.user_id from ${members} m
+  where m.bike_id = ${alerts.bikeId} and m.user_id is not null and (
+    select count(*) from ${unreadAlerts} u where u.alert_id = ${alerts.id} and u.user_id = m.user_id
+  ) = 0)`;
+const listedTripId = sql<
+  string | null
+>`(select t.id from ${trips} t where t.id = ${alerts.tripId})`;
+
+const selectAlerts = (db: Db, ids: string[]) =>
+  db
+    .select({
+      ...getTableColumns(alerts),
+      bikeName: bikes.name,
+      acknowledgedBy: users.name,
+      tripId: listedTripId,
+      readBy,
+    })
+    .from(alerts)
+    .innerJoin(bikes, eq(bikes.id, alerts.bikeId))
+    .leftJoin(users, eq(users.id, alerts.acknowledgedBy))
+    .where(anyOf(alerts.id, ids))
+    .orderBy(desc(alerts.ts), desc(alerts.seq));
+
+/** As the API gives them, newest first. */
+export async function loadAlerts(db: Db, ids: string[]): Promise<Alert[]> {
+  return ids.length > 0 ? (await selectAlerts(db, ids)).map(toAlert) : [];
+}
+
+/** Each type's own columns are filled by the transaction that raises it. */
+function toAlert(row: Awaited<ReturnType<typeof selectAlerts>>[number]): Alert {
+  const { id, bikeId, bikeName, type, ts, lat, lon, lastKnownPosition, value } = row;
+  const { placeId, placeName, tripId, readBy } = row;
+  const where = { lat, lon, lastKnownPosition, placeId, placeName, tripId };
+  const base = { id, bikeId, bikeName, type, ts, value, ...where, readBy };
+  if (type === 'overspeed') {
+    const { limitKph, secondsOver, startAt, endAt } = row;
+    return { ...base, limitKph, secondsOver, startAt, endAt } as Alert;
+  }
+  if (type === 'tamper') {
+    const { event, status, reportCount, acknowledgedAt, acknowledgedBy, clearedAt } = row;
+    return {
+      ...base,
+      event,
+      status,
+      reportCount,
+      acknowledgedAt,
+      acknowledgedBy,
+      clearedAt,
+    } as Alert;
+  }
+  return base as Alert;
+}

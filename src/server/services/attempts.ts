@@ -1,0 +1,53 @@
+import { TRPCError } from '@trpc/server';
+import { eq, sql } from 'drizzle-orm';
+import { attempts } from '@/src/db/schema';
+import { DAY, HOUR, MINUTE } from '@/types/time';
+import { formatDuration } from '@/types/units';
+import type { Core } from '../core';
+import { hashSecret } from './secrets';
+
+// Counted in the database, so that restarts and several servers do not multiply them.
+const ATTEMPT_LIMITS = {
+  codesToAddress: { most: 5, per: 15 * MINUTE, what: 'codes requested' },
+  codesFromClient: { most: 100, per: 15 * MINUTE, what: 'codes requested' },
+  wrongCodesForAddress: { most: 10, per: HOUR, what: 'wrong codes' },
+  wrongCodesFromClient: { most: 100, per: HOUR, what: 'wrong codes' },
+  passkeyChallengesFromClient: { most: 100, per: 15 * MINUTE, what: 'passkey attempts' },
+  failedClaims: { most: 10, per: HOUR, what: 'failed pairings' },
+  invitations: { most: 30, per: DAY, what: 'invitations' },
+  testAlerts: { most: 10, per: HOUR, what: 'test alerts' },
+} as const;
+
+type Limit = keyof typeof ATTEMPT_LIMITS;
+
+const keyOf = (limit: Limit, subject: string) => hashSecret(`${limit} ${subject}`);
+
+export async function countAttempt(core: Core, limit: Limit, subject: string) {
+  if (core.demo) return;
+  const { most, per, what } = ATTEMPT_LIMITS[limit];
+  const now = core.now();
+  const expired = sql`${attempts.expiresAt} <= ${new Date(now).toISOString()}`;
+  const [window] = await core.db
+    .insert(attempts)
+    .values({ keyHash: keyOf(limit, subject), count: 1, expiresAt: new Date(now + per) })
+    .onConflictDoUpdate({
+      target: attempts.keyHash,
+      set: {
+        count: sql`case when ${expired} then 1 else ${attempts.count} + 1 end`,
+        expiresAt: sql`case when ${expired} then excluded.expires_at else ${attempts.expiresAt} end`,
+      },
+    })
+    .returning();
+  if (!window || window.count <= most) return;
+  const wait = formatDuration(Math.ceil((window.expiresAt.getTime() - now) / MINUTE) * 60);
+  const message = `Too many ${what}. Try again in ${wait}.`;
+  throw new TRPCError({ code: 'TOO_MANY_REQUESTS', message });
+}
+
+/** Where only failures count: counting first and refunding leaves parallel guesses no gap. */
+export async function refundAttempt(core: Core, limit: Limit, subject: string) {
+  await core.db
+    .update(attempts)
+    .set({ count: sql`${attempts.count} - 1` })
+    .where(eq(attempts.keyHash, keyOf(limit, subject)));
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { insertAll, updateAll } from '@/src/db/bulk';
+import type { Db } from '@/src/db/database';
+import { bikes, places, positions } from '@/src/db/schema';
+import { nextDueAt, stateOf } from '@/src/rules/memory';
+import { runRules, type Input, type JudgedReport } from '@/src/rules/run-rules';
+import type { Core } from '../../core';
+import { createNotices } from '../delivery/notices';
+import { wakeMembers } from '../wake';
+import { emptyEffects, lastOfEach } from './effects-by-kind';
+import type { LockedBike } from './lock';
+import { writeAlerts } from './write-alerts';
+import { writeTrip } from './write-trip';
+
+/** Runs the rules and writes their effects. Nothing else changes a bike's state. */
+export async function advanceBikes(tx: Db, core: Core, inputsOf: Iterable<[LockedBike, Input[]]>) {
+  const effects = emptyEffects();
+  const states = [];
+  const stored = [];
+  const changed = [];
+
+  for (const [bike, inputs] of inputsOf) {
+    const run = runRules(bike, inputs, randomUUID);
+    let news = stateOf(run.memory) !== 'riding' || stateOf(bike.memory) !== 'riding';
+    for (const effect of run.effects) {
+      (effects[effect.kind] as unknown[]).push({ ...effect, bike });
+      news ||= effect.kind === 'raise' || effect.kind === 'endTrip';
+    }
+    if (news) changed.push(bike.id);
+    for (const report of run.reports) stored.push(positionRow(bike.id, report));
+
+    // Only a tick moves the due time later. Leaving it alone keeps the update off the indexes.
+    const ticked = inputs.some(({ kind }) => kind === 'tick');
+    const wasDueAt = ticked ? Infinity : (bike.dueAt?.getTime() ?? Infinity);
+    const dueAt = Math.min(wasDueAt, nextDueAt(run.memory, core.listeningSince));
+    const { id } = bike;
+    states.push({ id, memory: run.memory, dueAt: dueAt === Infinity ? null : new Date(dueAt) });
+  }
+
+  await insertAll(tx, positions, stored);
+  await updateAll(tx, bikes, states);
+  await updateAll(
+    tx,
+    places,
+    lastOfEach(effects.placeSide, ({ placeId }) => placeId).map(({ placeId, inside }) => ({
+      id: placeId,
+      insideNow: inside,
+    })),
+  );
+  for (const trip of effects.endTrip) await writeTrip(tx, trip);
+  await writeAlerts(tx, effects);
+  await createNotices(
+    tx,
+    core,
+    effects.notify.map(({ bike, ...notice }) => ({ ...notice, bikeId: bike.id })),
+  );
+  await wakeMembers(tx, changed);
+}
+
+function positionRow(bikeId: string, { report, time, receivedAt, marks, overMs }: JudgedReport) {
+  const timed = report.ts !== null;
+  return {
+    ...report,
+    ts: new Date(time),
+    bikeId,
+    receivedAt: new Date(receivedAt),
+    timed,
+    marks,
+    overMs,
+  };
+}

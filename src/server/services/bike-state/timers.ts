@@ -1,0 +1,37 @@
+import { lte } from 'drizzle-orm';
+import { anyOf } from '@/src/db/bulk';
+import { bikes } from '@/src/db/schema';
+import type { Core } from '../../core';
+import { logFailure } from '../../log';
+import { togetherOrAlone } from '../together-or-alone';
+import { advanceBikes } from './advance';
+import { lockBikes } from './lock';
+
+/** Small, since ingest for these bikes waits while their trips are summed up. */
+const BIKES_PER_TRANSACTION = 20;
+
+/** Gives a clock tick to each bike with a timer due: parked, trip end, offline, reminder. */
+export async function runDueTimers(core: Core) {
+  const now = core.now();
+  const tick = { kind: 'tick', now, listeningSince: core.listeningSince } as const;
+  const due = await core.db
+    .select({ id: bikes.id })
+    .from(bikes)
+    .where(lte(bikes.dueAt, new Date(now)))
+    .orderBy(bikes.dueAt);
+
+  const tickAll = (ids: string[]) =>
+    core.db.transaction(async (tx) => {
+      const locked = await lockBikes(tx, anyOf(bikes.id, ids));
+      await advanceBikes(
+        tx,
+        core,
+        locked.map((bike) => [bike, [tick]]),
+      );
+    });
+  for (let start = 0; start < due.length; start += BIKES_PER_TRANSACTION) {
+    const ids = due.slice(start, start + BIKES_PER_TRANSACTION).map(({ id }) => id);
+    await togetherOrAlone(ids, tickAll, (_id, error) => logFailure('Running timers', error));
+    await new Promise(setImmediate);
+  }
+}

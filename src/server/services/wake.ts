@@ -1,0 +1,39 @@
+import { EventEmitter, on } from 'node:events';
+import { and, isNotNull, sql } from 'drizzle-orm';
+import { anyOf } from '@/src/db/bulk';
+import type { Database, Db } from '@/src/db/database';
+import { members } from '@/src/db/schema';
+
+// NOTIFY is sent on commit, to every server. A payload is "USER" or "USER BIKE".
+const CHANNEL = 'wake';
+
+export async function wakeMembers(tx: Db, bikeIds: string[]) {
+  if (bikeIds.length === 0) return;
+  await tx
+    .select({
+      sent: sql`count(pg_notify(${CHANNEL}, ${members.userId} || ' ' || ${members.bikeId}))`,
+    })
+    .from(members)
+    .where(and(anyOf(members.bikeId, bikeIds), isNotNull(members.userId)));
+}
+
+export async function wakeUser(tx: Db, userId: string) {
+  await tx.execute(sql`select pg_notify(${CHANNEL}, ${userId})`);
+}
+
+export type Wakeups = Awaited<ReturnType<typeof listenForWakeups>>;
+
+export async function listenForWakeups(database: Database) {
+  const emitter = new EventEmitter().setMaxListeners(0);
+  await database.listen(CHANNEL, {
+    onMessage(payload) {
+      const [userId, bikeId = null] = payload.split(' ');
+      emitter.emit(`user ${userId}`, bikeId);
+    },
+    onReconnect() {
+      for (const name of emitter.eventNames()) if (name !== 'error') emitter.emit(name, null);
+    },
+  });
+  return (userId: string, signal?: AbortSignal) =>
+    on(emitter, `user ${userId}`, { signal }) as AsyncIterable<[bikeId: string | null]>;
+}
