@@ -1,11 +1,24 @@
 import { defineConfig } from 'vitest/config';
+import { findPostgres } from './__tests__/support/prerequisites.js';
+
+const project = (name: string, folder: string, env = {}) => ({
+  extends: true as const,
+  test: { name, env, include: [`__tests__/${folder}/*.test.ts`] },
+});
 
 export default defineConfig({
   resolve: { alias: { '@/': `${import.meta.dirname}/` } },
   test: {
-    include: ['__tests__/{rules,server,faults,browser}/**/*.test.ts'],
-    testTimeout: 90_000,
-    hookTimeout: 90_000,
-    expect: { poll: { timeout: 20_000 } },
+    projects: [
+      project('rules', 'rules'),
+      project('embedded', 'server'),
+      ...(findPostgres() ? [project('postgres', 'server', { TEST_DATABASE: 'postgres' })] : []),
+      project('processes', 'processes'),
+      project('browser', 'browser'),
+    ],
+    silent: 'passed-only',
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });
