@@ -4,6 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 process.chdir(path.join(import.meta.dirname, '..'));
 
@@ -58,6 +59,20 @@ function buildWeb() {
   // Exported aside, so that a running server keeps its files until the new ones are whole.
   const staging = `dist/web-${process.pid}`;
   run(`npx expo export --platform web --output-dir ${staging}`);
+  const files = fs
+    .readdirSync(staging, { recursive: true })
+    .filter((file) => fs.statSync(path.join(staging, file)).isFile())
+    .map((file) => `/${file.replaceAll(path.sep, '/')}`);
+  const worker = `${staging}/service-worker.js`;
+  const offlineFiles = files.filter((file) => !/service-worker|metadata|\.wasm$/.test(file));
+  const workerCode = fs.readFileSync(worker, 'utf8');
+  fs.writeFileSync(
+    worker,
+    workerCode.replace('FILES = []', `FILES = ${JSON.stringify(offlineFiles)}`),
+  );
+  for (const file of files.filter((each) => /\.(js|css|ttf|wasm)$/.test(each))) {
+    fs.writeFileSync(`${staging}${file}.gz`, gzipSync(fs.readFileSync(staging + file)));
+  }
   fs.rmSync('dist/web', { recursive: true, force: true });
   fs.renameSync(staging, 'dist/web');
 }

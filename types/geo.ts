@@ -22,3 +22,6 @@ export function fixOf({ lat, lon }: { lat: number | null; lon: number | null }):
 }
 
 export const formatCoordinates = ({ lat, lon }: LatLon) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+
+/** Of latitude, and of longitude at the equator. */
+export const METRES_PER_DEGREE = toRadians(EARTH_RADIUS_M);

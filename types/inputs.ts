@@ -23,7 +23,7 @@ export const deviceIdInput = z
   .regex(/^\d{15}$/, DEVICE_ID_MESSAGE);
 
 const EMAIL_MESSAGE = 'Enter an e-mail address such as name@example.com';
-export const emailInput = z
+const emailInput = z
   .string(EMAIL_MESSAGE)
   .trim()
   .toLowerCase()
@@ -72,7 +72,7 @@ export const placeInput = z.object({
   onExit: z.boolean(),
 });
 
-export const riderInput = z.object({ email: emailInput });
+export const addressInput = z.object({ email: emailInput });
 
 export const accountInput = z
   .object({ displayName: line('name', LIMITS.displayName), units: z.enum(UNITS) })

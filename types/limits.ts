@@ -22,3 +22,6 @@ export const DEMO = {
   exampleDeviceId: '356938035643809',
   simulatedDeviceId: '900000000000000',
 } as const;
+
+export const formatCount = (count: number) =>
+  count >= LIMITS.countCap ? `${LIMITS.countCap - 1}+` : `${count}`;

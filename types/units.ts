@@ -31,3 +31,11 @@ export function formatDuration(seconds: number): string {
   const minutes = Math.round(whole / 60);
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
+
+export const formatRange = (km: number | null, units: Units) =>
+  km === null ? null : `${Math.round(fromKm(km, units))} ${units}`;
+
+export function formatRadius(metres: number, units: Units): string {
+  if (units === 'mi') return `${fromKm(metres / 1000, units).toFixed(2)} mi`;
+  return metres < 1000 ? `${metres} m` : `${metres / 1000} km`;
+}

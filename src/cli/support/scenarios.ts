@@ -1,4 +1,5 @@
 import type { Report } from '@/src/rules/report';
+import { METRES_PER_DEGREE } from '@/types/geo';
 import { SECOND } from '@/types/time';
 
 /** So many seconds at one speed. At 0 km/h the ignition is off. The event is its first report's. */
@@ -27,7 +28,6 @@ export const SCENARIOS = {
 
 const START = { lat: 51.501, lon: -0.142 };
 const INTERVAL_S = 5;
-const METRES_PER_DEGREE = 111_195;
 const BATTERY_PCT_PER_KM = 2.4;
 
 /** Reports 5 s apart along a winding road, the first at `startAt`. */

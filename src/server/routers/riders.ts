@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { members } from '@/src/db/schema';
-import { riderInput } from '@/types/inputs';
+import { addressInput } from '@/types/inputs';
 import { memberProcedure, ownerProcedure, router } from '../middleware/trpc';
 import { requireRole } from '../services/access';
 import { countAttempt } from '../services/attempts';
@@ -14,13 +14,13 @@ export const ridersRouter = router({
     return everyone.filter(({ role, userId }) => role === 'owner' || userId === member.userId);
   }),
 
-  invite: ownerProcedure.input(riderInput).mutation(async ({ ctx, input }) => {
+  invite: ownerProcedure.input(addressInput).mutation(async ({ ctx, input }) => {
     await countAttempt(ctx.core, 'invitations', ctx.userId);
     return inviteRider(ctx.core, ctx.caller, input.bikeId, input.email);
   }),
 
   remove: ownerProcedure
-    .input(riderInput)
+    .input(addressInput)
     .mutation(({ ctx, input }) => removeRider(ctx.core, input.bikeId, input.email)),
 
   leave: memberProcedure.mutation(({ ctx, input }) =>

@@ -1,15 +1,13 @@
 import { TRPCError } from '@trpc/server';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { z } from 'zod';
-import { emailInput, signInCodeInput } from '@/types/inputs';
+import { addressInput, signInCodeInput } from '@/types/inputs';
 import { DEMO } from '@/types/limits';
 import type { Core } from '../core';
 import { logFailure } from '../log';
 import { countAttempt, refundAttempt } from '../services/attempts';
 import { CODE_MINUTES, type Auth } from '../services/auth';
 
-const codeRequest = z.object({ email: emailInput });
-const codeAnswer = codeRequest.extend({ otp: signInCodeInput });
+const codeAnswer = addressInput.extend({ otp: signInCodeInput });
 
 /** better-auth has many more, such as password resets, which this product must not offer. */
 const PLAIN_ROUTES = {
@@ -48,7 +46,7 @@ export function signInRoutes(app: FastifyInstance, core: Core, auth: () => Auth)
   }
 
   app.post('/api/auth/email-otp/send-verification-otp', async (request) => {
-    const { email } = codeRequest.parse(request.body);
+    const { email } = addressInput.parse(request.body);
     await countAttempt(core, 'codesFromClient', request.ip);
     await countAttempt(core, 'codesToAddress', email);
     const code = await auth().api.createVerificationOTP({ body: { email, type: 'sign-in' } });

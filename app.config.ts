@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const { API_URL, GOOGLE_MAPS_API_KEY, APP_ID = 'com.example.ebiketracker' } = process.env;
+const server = API_URL ? new URL(API_URL) : undefined;
+// Passkeys and mail links are tied to a domain, which phones verify over HTTPS.
+const domain = server?.protocol === 'https:' ? server.hostname : undefined;
+const plainHttp = server?.protocol === 'http:';
+
+export default {
+  name: 'Electric Bike Tracker',
+  slug: 'ebike-tracker',
+  scheme: 'ebiketracker',
+  version,
+  icon: './assets/icon.png',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: domain ? [`webcredentials:${domain}`, `applinks:${domain}`] : [],
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: plainHttp ? { NSAppTransportSecurity: { NSAllowsArbitraryLoads: true } } : {},
+  },
+  android: {
+    package: APP_ID,
+    // A restored backup would carry the cached positions to another phone.
+    allowBackup: false,
+    // Lists the app in the system's Do Not Disturb access settings.
+    permissions: ['ACCESS_NOTIFICATION_POLICY'],
+    intentFilters: domain
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: domain, pathPrefix: '/alerts/' }],
+          },
+        ]
+      : [],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    'expo-background-task',
+    'expo-font',
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera reads the QR code on your tracker.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: plainHttp } },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+  ],
+  extra: { apiUrl: server?.origin, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+} satisfies ExpoConfig;

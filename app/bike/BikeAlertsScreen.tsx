@@ -1,0 +1,6 @@
+import { AlertFeed } from '@/components/blocks/alerts/AlertFeed';
+import type { ScreenProps } from '@/lib/navigation';
+
+export const BikeAlertsScreen = ({ route }: ScreenProps<'BikeAlerts'>) => (
+  <AlertFeed onlyBikeId={route.params.bikeId} />
+);

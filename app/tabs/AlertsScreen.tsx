@@ -1,0 +1,3 @@
+import { AlertFeed } from '@/components/blocks/alerts/AlertFeed';
+
+export const AlertsScreen = () => <AlertFeed />;

@@ -1,0 +1,24 @@
+import { SpeedGraph } from '@/components/blocks/trips/SpeedGraph';
+import { Card } from '@/components/universal/display/Card';
+import { Metric, MetricRow } from '@/components/universal/display/Metric';
+import { useUnits } from '@/hooks/account';
+import type { OverspeedAlert, TracePoint } from '@/types/entities';
+import { formatDuration, formatPeakAndLimit } from '@/types/units';
+
+export function OverspeedCard({ alert, trace }: { alert: OverspeedAlert; trace: TracePoint[] }) {
+  const { peak, limit } = formatPeakAndLimit(alert.value, alert.limitKph, useUnits());
+  const samples = trace.map(({ ts, speedKph }) => ({
+    time: ts.getTime(),
+    speedKph: speedKph ?? 0,
+  }));
+  return (
+    <Card>
+      <MetricRow>
+        <Metric label="Peak" value={peak} tone="moderate" />
+        <Metric label="Limit" value={limit} />
+        <Metric label="Time over" value={formatDuration(alert.secondsOver)} />
+      </MetricRow>
+      <SpeedGraph samples={samples} limit={{ kph: alert.limitKph, label: `Limit ${limit}` }} />
+    </Card>
+  );
+}

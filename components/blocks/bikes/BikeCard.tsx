@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { Badge } from '@/components/universal/display/Badge';
+import { CARD } from '@/components/universal/display/Card';
+import { Icon } from '@/components/universal/display/Icon';
+import { Metric } from '@/components/universal/display/Metric';
+import { Hint, Text } from '@/components/universal/display/Text';
+import { Touchable } from '@/components/universal/form/Touchable';
+import { useNow } from '@/hooks/useNow';
+import { cn } from '@/lib/design/cn';
+import { stateLook } from '@/lib/design/meanings';
+import { formatAge, formatClock } from '@/lib/format-time';
+import { useAppNavigation } from '@/lib/navigation';
+import type { Bike } from '@/types/entities';
+import { BatteryMetric } from './BatteryMetric';
+
+export function BikeCard({ bike }: { bike: Bike }) {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const { name, model, role, lastContactAt } = bike;
+  const subtitle = [model, role === 'rider' && 'Shared with you'].filter(Boolean).join(' · ');
+  return (
+    <Touchable
+      className={cn(CARD, bike.incident && 'border-[1.5px] border-critical')}
+      onPress={() => navigation.navigate('LiveMap', { bikeId: bike.id })}
+    >
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1">
+          <Text size={18} weight={600}>
+            {name}
+          </Text>
+          {subtitle !== '' && <Hint>{subtitle}</Hint>}
+        </View>
+        {lastContactAt && <Badge {...stateLook(bike)} />}
+        <Icon name="chevron-right" size={22} tone="mutedText" />
+      </View>
+      {lastContactAt ? (
+        <View className="flex-row gap-6">
+          <BatteryMetric bike={bike} />
+          <Metric small label="Last report" value={formatClock(lastContactAt, { now })}>
+            <Hint size={12}>{formatAge(lastContactAt, now)}</Hint>
+          </Metric>
+        </View>
+      ) : (
+        <Badge {...stateLook(bike)} />
+      )}
+    </Touchable>
+  );
+}

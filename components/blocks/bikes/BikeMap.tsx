@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/universal/feedback/EmptyState';
+import { MapView } from '@/components/universal/map/MapView';
+import { usePlaces } from '@/hooks/places';
+import type { Bike, LiveView } from '@/types/entities';
+import { TIMING } from '@/types/time';
+import { bikeMarkers, isStale } from './whereabouts';
+
+export function BikeMap({ live, now }: { live: LiveView; now: number }) {
+  const { bike, position, trail } = live;
+  const places = usePlaces(bike.id).data;
+  const stale = isStale(bike, now);
+  const lines = useMemo(
+    () => [{ points: trail, tone: stale ? 'unknown' : 'info' } as const],
+    [trail, stale],
+  );
+  const circles = useMemo(
+    () => places?.map((place) => ({ ...place, label: place.name })),
+    [places],
+  );
+
+  if (!position) {
+    return (
+      <View className="flex-1 bg-muted">
+        <EmptyState {...noFixWords(bike, now)} />
+      </View>
+    );
+  }
+  return (
+    <MapView
+      label="Live map"
+      className="flex-1"
+      fit={[position, ...trail]}
+      lines={lines}
+      circles={circles}
+      markers={bikeMarkers(live, now)}
+    />
+  );
+}
+
+function noFixWords({ lastContactAt, createdAt }: Bike, now: number) {
+  if (lastContactAt) {
+    const hint = 'The tracker is reporting, but without a position. It needs a view of the sky.';
+    return { icon: 'gps-not-fixed', title: 'No GPS fix yet', hint } as const;
+  }
+  const hint = 'The map opens by itself at the tracker’s first report.';
+  return now - createdAt.getTime() < TIMING.firstSignal
+    ? ({ icon: 'sensors', title: 'Waiting for first signal', hint } as const)
+    : ({ icon: 'sensors-off', title: 'No signal yet, check that the bike is on', hint } as const);
+}

@@ -1,0 +1,46 @@
+import { LinkRow, Row, Section, SwitchRow } from '@/components/universal/layout/Rows';
+import { useUnits } from '@/hooks/account';
+import { useTogglePlace } from '@/hooks/places';
+import { useAppNavigation } from '@/lib/navigation';
+import { useOffline } from '@/lib/stores/connection';
+import type { Place } from '@/types/entities';
+import { formatRadius } from '@/types/units';
+
+export function PlaceCard({ place, readOnly }: { place: Place; readOnly: boolean }) {
+  const { id: placeId, bikeId } = place;
+  const navigation = useAppNavigation();
+  const toggle = useTogglePlace();
+  const disabled = useOffline() || readOnly;
+  const shown = { ...place, ...(toggle.isPending && toggle.variables) };
+  const heading = {
+    icon: 'place',
+    title: place.name,
+    hint: `Radius ${formatRadius(place.radiusM, useUnits())}${place.insideNow ? ' · the bike is here' : ''}`,
+  } as const;
+  return (
+    <Section>
+      {readOnly ? (
+        <Row {...heading} />
+      ) : (
+        <LinkRow
+          {...heading}
+          onPress={() => navigation.navigate('PlaceEditor', { bikeId, placeId })}
+        />
+      )}
+      <SwitchRow
+        icon="login"
+        title="Alert on entry"
+        value={shown.onEnter ?? false}
+        disabled={disabled}
+        onChange={(onEnter) => toggle.mutate({ placeId, onEnter })}
+      />
+      <SwitchRow
+        icon="logout"
+        title="Alert on exit"
+        value={shown.onExit ?? false}
+        disabled={disabled}
+        onChange={(onExit) => toggle.mutate({ placeId, onExit })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,16 @@
+import { Metric, MetricRow } from '@/components/universal/display/Metric';
+import { useUnits } from '@/hooks/account';
+import type { Trip } from '@/types/entities';
+import { formatDistance, formatDuration, formatSpeed } from '@/types/units';
+
+export function TripFigures({ trip }: { trip: Trip }) {
+  const units = useUnits();
+  return (
+    <MetricRow>
+      <Metric small label="Distance" value={formatDistance(trip.distanceM, units)} />
+      <Metric small label="Duration" value={formatDuration(trip.durationS)} />
+      <Metric small label="Average" value={formatSpeed(trip.avgKph, units)} />
+      <Metric small label="Energy" value={`${Math.round(trip.energyWh)} Wh`} />
+    </MetricRow>
+  );
+}

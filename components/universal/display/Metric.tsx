@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import type { Tone } from '@/lib/design/tokens';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  /** Such as "32 km/h": the words are set smaller than the numbers. Null is unknown. */
+  value: string | null;
+  tone?: Tone;
+  small?: boolean;
+  children?: ReactNode;
+}
+
+export function Metric({ label, value, tone, small, children }: Props) {
+  const parts = (value ?? '–').split(/( [^\d\s]+ ?)/);
+  return (
+    <View className="min-w-[64px] flex-auto basis-0 gap-0.5">
+      <Text size={12} weight={500} tone="mutedText">
+        {label}
+      </Text>
+      <Text size={small ? 16 : 24} weight={700} tone={tone} tabular>
+        {parts.map((part, index) =>
+          index % 2 === 0 ? (
+            part
+          ) : (
+            <Text key={index} size={small ? 12 : 14} weight={500} tone="mutedText">
+              {part}
+            </Text>
+          ),
+        )}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export const MetricRow = ({ children }: { children: ReactNode }) => (
+  <View className="flex-row flex-wrap gap-3">{children}</View>
+);
+
+/** Repeats a number shown beside it, so screen readers skip it. */
+export function Meter({ share, tone }: { share: number; tone: Tone }) {
+  const width = `${Math.min(1, Math.max(0, share)) * 100}%` as const;
+  return (
+    <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-muted">
+      <View
+        className="h-full rounded-full"
+        style={{ width, backgroundColor: usePalette()[tone] }}
+      />
+    </View>
+  );
+}

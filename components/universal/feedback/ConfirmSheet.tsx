@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { useConfirmationStore, type Confirmation } from '@/lib/stores/confirmation';
+import { Hint } from '../display/Text';
+import { Button } from '../form/Button';
+import { Sheet } from '../layout/Sheet';
+import { ErrorNotice, Notice } from './Notice';
+
+/** Shows whatever askToConfirm was last given. */
+export function ConfirmSheet() {
+  const { asked } = useConfirmationStore();
+  return asked && <Question key={asked.title} asked={asked} />;
+}
+
+function Question({ asked }: { asked: Confirmation }) {
+  const { title, message, warning, action, destructive, local, onConfirm } = asked;
+  const close = () =>
+    useConfirmationStore.setState((state) => (state.asked === asked ? { asked: null } : state));
+  const confirm = useMutation({ mutationFn: async () => onConfirm(), onSuccess: close });
+  return (
+    <Sheet title={title} onClose={close}>
+      <Hint>{message}</Hint>
+      {warning && <Notice tone="critical" icon="warning" label={warning} />}
+      <ErrorNotice error={confirm.error} />
+      <View className="flex-row gap-3">
+        <Button label="Cancel" variant="outline" className="flex-1" onPress={close} />
+        <Button
+          label={action}
+          variant={destructive ? 'destructive' : 'primary'}
+          className="flex-1"
+          saves={!local}
+          busy={confirm.isPending}
+          onPress={confirm.mutate}
+        />
+      </View>
+    </Sheet>
+  );
+}

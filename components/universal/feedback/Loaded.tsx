@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { codeOf, messageOf } from '@/lib/api/errors';
+import { useAppNavigation } from '@/lib/navigation';
+import { Pulse } from '../display/Pulse';
+import { Tinted } from '../display/Tinted';
+import { Button } from '../form/Button';
+import { EmptyState } from './EmptyState';
+
+interface Props<Data> {
+  /** Null data means that the thing is gone. */
+  query: { data: Data | null | undefined; error: unknown; refetch(): unknown };
+  children(data: Data): ReactNode;
+}
+
+/** Shows the data if there is any, even when its refresh failed; else loading, gone or failed. */
+export function Loaded<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
+  const navigation = useAppNavigation();
+  const code = codeOf(error);
+  if (data === null || code === 'NOT_FOUND' || code === 'BAD_REQUEST') {
+    const hint = 'It was deleted, or it belongs to another account.';
+    return (
+      <EmptyState icon="search-off" title="Not available" hint={hint}>
+        <Button label="Go to Bikes" onPress={() => navigation.popTo('Tabs', { screen: 'Bikes' })} />
+      </EmptyState>
+    );
+  }
+  if (data !== undefined) return children(data);
+  if (error) {
+    const icon = code === 'UNREACHABLE' ? 'wifi-off' : 'error-outline';
+    return (
+      <EmptyState icon={icon} title="Could not load this" hint={messageOf(error)}>
+        <Button label="Retry" icon="refresh" onPress={refetch} />
+      </EmptyState>
+    );
+  }
+  return (
+    <View role="progressbar" aria-label="Loading" className="grow gap-3 p-4">
+      {[0, 1, 2].map((key) => (
+        <Pulse key={key} kind="fade">
+          <Tinted tone="mutedText" className="h-24 rounded-lg" />
+        </Pulse>
+      ))}
+    </View>
+  );
+}

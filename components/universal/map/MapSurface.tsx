@@ -1,0 +1,13 @@
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { DrawnSurface } from './DrawnSurface';
+import { PhoneSurface } from './PhoneSurface';
+import type { SurfaceProps } from './scene';
+
+export function MapSurface(props: SurfaceProps) {
+  // Android's map crashes the app without a Google Maps key. Expo Go brings its own.
+  const hasMap =
+    Platform.OS === 'ios' || isRunningInExpoGo() || Constants.expoConfig?.extra?.hasGoogleMapsKey;
+  return hasMap ? <PhoneSurface {...props} /> : <DrawnSurface {...props} />;
+}

@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { TOAST_ERRORS } from '@/lib/api/query-client';
+import { api, trpc } from '@/lib/api/trpc';
+import { listPasskeys, passkeysWork } from '@/lib/auth/passkeys';
+import { SECOND } from '@/types/time';
+import { useAction } from './useAction';
+
+// Many rows read these, and none should fetch them again just by appearing.
+const ONLY_WHEN_CHANGED = { staleTime: Infinity };
+
+export const useServerInfo = () =>
+  useQuery(trpc.server.info.queryOptions(undefined, ONLY_WHEN_CHANGED));
+
+export const useAccount = () =>
+  useQuery(trpc.account.me.queryOptions(undefined, ONLY_WHEN_CHANGED));
+
+export const useUnits = () => useAccount().data?.units ?? 'km';
+
+export const useUpdateAccount = () => useAction(api.account.update.mutate, TOAST_ERRORS);
+
+export function usePasskeysWork() {
+  const { data } = useServerInfo();
+  return data !== undefined && passkeysWork(data.publicUrl);
+}
+
+export const usePasskeys = () => useQuery({ queryKey: [['passkeys']], queryFn: listPasskeys });
+
+export const useChannelHealth = () =>
+  useQuery(
+    trpc.push.health.queryOptions(undefined, {
+      refetchInterval({ state }) {
+        const test = state.data?.lastTest;
+        return test && [test.app, test.email].includes('pending') ? 2 * SECOND : false;
+      },
+    }),
+  );
+
+export const useSendTestAlert = () => useAction(api.push.test.mutate, TOAST_ERRORS);

@@ -1,0 +1,29 @@
+import { SECOND } from '@/types/time';
+import { useConnectionStore } from '../stores/connection';
+import { unreachableError } from './errors';
+
+const READ_TIMEOUT = 10 * SECOND;
+/** Longer, since some wait for a mail server. */
+const WRITE_TIMEOUT = 30 * SECOND;
+
+/** Gives up on a slow call, and keeps the Offline banner up to date. */
+export async function watchedFetch(url: RequestInfo | URL, init?: RequestInit): Promise<Response> {
+  const abort = new AbortController();
+  const timer = setTimeout(
+    () => abort.abort(),
+    init?.method === 'POST' ? WRITE_TIMEOUT : READ_TIMEOUT,
+  );
+  try {
+    const response = await fetch(url, { ...init, signal: abort.signal });
+    useConnectionStore.setState({ unreachable: false });
+    // Read here, so that the time limit covers a body that stalls.
+    const { status, headers } = response;
+    const text = await response.text();
+    return { ok: response.ok, status, headers, json: async () => JSON.parse(text) } as Response;
+  } catch {
+    useConnectionStore.setState({ unreachable: true });
+    throw unreachableError();
+  } finally {
+    clearTimeout(timer);
+  }
+}

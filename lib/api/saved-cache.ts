@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import superjson from 'superjson';
+import { useSessionStore } from '../stores/session';
+
+type SavedQuery = PersistedClient['clientState']['queries'][number];
+
+/** Android cannot read back an AsyncStorage value of over 2 MB. */
+const MAX_CHARACTERS = 800_000;
+const ESSENTIAL = /^(bikes,list|account,me|server,info)$/;
+
+export const hasPages = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === 'object' && data !== null && 'pages' in data;
+
+export const firstPageOnly = <Page, Param>({ pages, pageParams }: InfiniteData<Page, Param>) => ({
+  pages: pages.slice(0, 1),
+  pageParams: pageParams.slice(0, 1),
+});
+
+/** Saving runs every few seconds on a ride, so only data that changed is encoded again. */
+const encoded = new WeakMap<object, string>();
+
+function encode(data: object): string {
+  const text =
+    encoded.get(data) ?? superjson.stringify(hasPages(data) ? firstPageOnly(data) : data);
+  encoded.set(data, text);
+  return text;
+}
+
+function serialize(client: PersistedClient): string {
+  const rank = ({ queryKey, state }: SavedQuery) =>
+    ESSENTIAL.test(`${queryKey[0]}`) ? Number.MAX_VALUE : state.dataUpdatedAt;
+  const queries = [];
+  let room = MAX_CHARACTERS;
+  for (const query of client.clientState.queries.sort((a, b) => rank(b) - rank(a))) {
+    const data = encode(query.state.data as object);
+    if ((room -= data.length) < 0) break;
+    // A refresh that failed leaves good data behind, and that is what is worth keeping.
+    const state = {
+      ...query.state,
+      data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    };
+    queries.push({ ...query, state });
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+const persister = createAsyncStoragePersister({
+  key: 'cache',
+  serialize,
+  storage: {
+    getItem: (key) => AsyncStorage.getItem(key),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+    // Writes are throttled, so one can come after the sign-out that cleared the cache.
+    setItem: (key, value) => useSessionStore.getState().token && AsyncStorage.setItem(key, value),
+  },
+});
+
+export const SAVED_CACHE: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister,
+  maxAge: Infinity,
+  // Change this with the shape of any cached answer.
+  buster: '1',
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state }) => state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+  hydrateOptions: { defaultOptions: { deserializeData: superjson.parse } },
+};

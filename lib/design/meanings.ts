@@ -1,0 +1,55 @@
+import type MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { AlertType, Bike, BikeState, IncidentStatus, TripEventType } from '@/types/entities';
+import type { Tone } from './tokens';
+
+export type IconName = keyof typeof MaterialIcons.glyphMap;
+
+/** Colour never carries a meaning alone, so each comes with an icon and a word. */
+export interface Meaning {
+  tone: Tone;
+  icon: IconName;
+  label: string;
+}
+
+export const ALERT_LOOKS: Record<AlertType, Omit<Meaning, 'label'>> = {
+  tamper: { tone: 'critical', icon: 'gpp-maybe' },
+  overspeed: { tone: 'moderate', icon: 'speed' },
+  harshAccel: { tone: 'moderate', icon: 'trending-up' },
+  harshBrake: { tone: 'moderate', icon: 'trending-down' },
+  harshCorner: { tone: 'moderate', icon: 'turn-sharp-right' },
+  lowBattery: { tone: 'moderate', icon: 'battery-alert' },
+  placeEnter: { tone: 'info', icon: 'login' },
+  placeExit: { tone: 'info', icon: 'logout' },
+  offline: { tone: 'unknown', icon: 'cloud-off' },
+};
+
+/** Tamper first, as it matters most. */
+export const ALERT_TYPES_IN_ORDER = Object.keys(ALERT_LOOKS) as AlertType[];
+
+export const PIN_TONES: Record<TripEventType, Tone> = {
+  overspeed: 'moderate',
+  harshAccel: 'success',
+  harshBrake: 'critical',
+  harshCorner: 'violet',
+};
+
+export const INCIDENT_LOOKS: Record<IncidentStatus, Meaning> = {
+  open: { tone: 'critical', icon: 'error', label: 'Open' },
+  acknowledged: { tone: 'moderate', icon: 'check', label: 'Acknowledged' },
+  cleared: { tone: 'success', icon: 'done-all', label: 'Cleared' },
+};
+
+const STATE_LOOKS: Record<BikeState, Meaning> = {
+  riding: { tone: 'success', icon: 'directions-bike', label: 'Riding' },
+  parked: { tone: 'info', icon: 'local-parking', label: 'Parked' },
+  offline: { ...ALERT_LOOKS.offline, label: 'Offline' },
+  tampered: { ...ALERT_LOOKS.tamper, label: 'Tampered' },
+};
+
+export const stateLook = (bike: Bike): Meaning =>
+  bike.lastContactAt
+    ? STATE_LOOKS[bike.state]
+    : { tone: 'unknown', icon: 'sensors', label: 'Waiting for first signal' };
+
+export const ecoTone = (score: number): Tone =>
+  score >= 80 ? 'success' : score >= 50 ? 'moderate' : 'critical';

@@ -1,0 +1,23 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+
+export type TabRoutes = { Bikes: undefined; Alerts: undefined; Account: undefined };
+
+type OfBike = { bikeId: string };
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  AddBike: undefined;
+  LiveMap: OfBike;
+  BikeAlerts: OfBike;
+  BikeSettings: OfBike;
+  Trips: OfBike;
+  TripDetail: { tripId: string };
+  Places: OfBike;
+  PlaceEditor: OfBike & { placeId?: string };
+  AlertDetail: { alertId: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+export const useAppNavigation = () => useNavigation<StackNavigationProp<Routes>>();

@@ -1,0 +1,2 @@
+/** Phones read QR codes natively. */
+export async function prepareQrReader() {}

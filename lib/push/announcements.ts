@@ -1,0 +1,34 @@
+import type { PendingNotice } from '@/types/entities';
+import type { Announcement } from './channel';
+
+const SUMMARY_LINES = 3;
+
+const announcementOf = ({ alert, title, body }: PendingNotice): Announcement => ({
+  key: alert?.id ?? 'test',
+  type: alert?.type ?? 'tamper',
+  title,
+  body,
+  path: alert ? `/alerts/${alert.id}` : '/account',
+});
+
+/** Each incident speaks once, with its newest notice, and last, so it ends up on top. */
+export function announcementsFor(notices: PendingNotice[]): Announcement[] {
+  const all = notices.map(announcementOf);
+  const tamper = new Map(
+    all.filter(({ type }) => type === 'tamper').map((each) => [each.key, each]),
+  );
+  const others = all.filter(({ type }) => type !== 'tamper');
+  return [...(others.length > 1 ? [summaryOf(others)] : others), ...tamper.values()];
+}
+
+function summaryOf(others: Announcement[]): Announcement {
+  const newest = others.slice(-SUMMARY_LINES).reverse();
+  const body = newest.map((each) => each.body).join('\n');
+  return {
+    key: 'summary',
+    type: null,
+    title: `${others.length} new alerts`,
+    body,
+    path: '/alerts',
+  };
+}

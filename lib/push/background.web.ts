@@ -1,0 +1,2 @@
+/** A closed page cannot poll. */
+export function startBackgroundPolling() {}

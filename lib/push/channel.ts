@@ -1,0 +1,25 @@
+import type { AlertType } from '@/types/entities';
+
+/** One thing to put before the user. */
+export interface Announcement {
+  /** A later announcement with the same key replaces this one on screen. */
+  key: string;
+  /** Null for a summary of several alerts. A test alert counts as tamper. */
+  type: AlertType | null;
+  title: string;
+  body: string;
+  /** What a tap opens. */
+  path: string;
+}
+
+export type AlertHandler = (announcement: Announcement) => void | Promise<void>;
+
+export interface PushChannel {
+  /** Registers this device with the server, and gives its token. */
+  register(): Promise<string>;
+  /** Gives a function that removes the handler. */
+  onAlert(handler: AlertHandler): () => void;
+}
+
+/** `ask` means the system would still show its prompt. */
+export type Permission = 'granted' | 'ask' | 'denied' | 'unsupported';

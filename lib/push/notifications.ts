@@ -1,0 +1,71 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Announcement, Permission } from './channel';
+
+const channelOf = (type: Announcement['type']) => (type === 'tamper' ? 'tamper' : 'alerts');
+
+export const HOW_TO_ALLOW = 'Open Settings, choose Notifications and allow them for this app.';
+export const WHEN_APP_CLOSED =
+  'A closed app checks at most every 15 minutes, and not after it is swiped away.';
+
+/** Android shows its permission prompt only once a channel exists. */
+async function createChannels() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync('tamper', {
+    name: 'Tamper alerts',
+    importance: Notifications.AndroidImportance.MAX,
+    bypassDnd: true,
+    vibrationPattern: [0, 500, 250, 500, 250, 500],
+  });
+  await Notifications.setNotificationChannelAsync('alerts', {
+    name: 'Other alerts',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export function setUpNotifications(onOpen: (path: string) => void) {
+  Notifications.setNotificationHandler({
+    // While the app is open a toast takes the banner's place.
+    handleNotification: async ({ request }) => {
+      const tamper = request.content.data?.type === 'tamper';
+      return {
+        shouldShowBanner: tamper,
+        shouldPlaySound: tamper,
+        shouldShowList: true,
+        shouldSetBadge: false,
+      };
+    },
+  });
+  const open = (response: Notifications.NotificationResponse | null) => {
+    const path = response?.notification.request.content.data?.path;
+    if (typeof path !== 'string') return;
+    Notifications.clearLastNotificationResponse();
+    onOpen(path);
+  };
+  Notifications.addNotificationResponseReceivedListener(open);
+  // The tap that launched the app came before that listener.
+  open(Notifications.getLastNotificationResponse());
+}
+
+const toPermission = ({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus) =>
+  granted ? 'granted' : canAskAgain ? 'ask' : 'denied';
+
+export const readPermission = async (): Promise<Permission> =>
+  toPermission(await Notifications.getPermissionsAsync());
+
+export async function requestPermission(): Promise<Permission> {
+  await createChannels();
+  return toPermission(await Notifications.requestPermissionsAsync());
+}
+
+export async function showNotification({ key, type, title, body, path }: Announcement) {
+  await createChannels();
+  const interruptionLevel = type === 'tamper' ? 'timeSensitive' : 'active';
+  await Notifications.scheduleNotificationAsync({
+    identifier: key,
+    content: { title, body, sound: true, interruptionLevel, data: { path, type } },
+    trigger: Platform.OS === 'android' ? { channelId: channelOf(type) } : null,
+  });
+}
+
+export const dismissNotifications = () => Notifications.dismissAllNotificationsAsync();

@@ -1,0 +1,43 @@
+import type { Announcement, Permission } from './channel';
+
+// Browsers offer both only over HTTPS or on localhost.
+const supported = 'Notification' in window && 'serviceWorker' in navigator;
+
+export const HOW_TO_ALLOW = 'Allow notifications in this site’s settings, beside the address bar.';
+export const WHEN_APP_CLOSED = 'A browser shows alerts only while this page is open.';
+
+export function setUpNotifications(onOpen: (path: string) => void) {
+  if (!('serviceWorker' in navigator)) return;
+  navigator.serviceWorker.onmessage = ({ data }) => onOpen(data.path);
+  navigator.serviceWorker.register('/service-worker.js').catch(() => {});
+}
+
+export async function readPermission(): Promise<Permission> {
+  if (!supported) return 'unsupported';
+  return Notification.permission === 'default' ? 'ask' : Notification.permission;
+}
+
+export async function requestPermission(): Promise<Permission> {
+  if (supported) await Notification.requestPermission();
+  return readPermission();
+}
+
+/** Phone browsers notify only through the service worker, which may not be running yet. */
+export async function showNotification({ key, type, title, body, path }: Announcement) {
+  const options = {
+    body,
+    tag: key,
+    renotify: true,
+    requireInteraction: type === 'tamper',
+    data: { path },
+  };
+  const worker = await navigator.serviceWorker.getRegistration();
+  if (worker?.active) await worker.showNotification(title, options);
+  else new Notification(title, options).onclick = () => window.location.assign(path);
+}
+
+export async function dismissNotifications() {
+  if (!supported) return;
+  const worker = await navigator.serviceWorker.getRegistration();
+  for (const notification of (await worker?.getNotifications()) ?? []) notification.close();
+}

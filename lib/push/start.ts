@@ -1,0 +1,18 @@
+import { addEventListener } from 'expo-linking';
+import { openPath } from '../stores/link';
+import { useSessionStore } from '../stores/session';
+import { announce } from './announce';
+import { startBackgroundPolling } from './background';
+import { localChannel } from './local-channel';
+import { setUpNotifications } from './notifications';
+
+export function startAlerts() {
+  localChannel.onAlert(announce);
+  setUpNotifications(openPath);
+  startBackgroundPolling();
+  // Signed in, the navigator follows links itself.
+  addEventListener('url', ({ url }) => {
+    const path = url.match(/\/alerts\/[\w-]+/)?.[0];
+    if (path && !useSessionStore.getState().token) openPath(path);
+  });
+}

@@ -1,0 +1,50 @@
+import { TAMPER_EVENT_TEXT } from '@/types/alert-wording';
+import type {
+  Channel,
+  DeliveryStatus,
+  IncidentEventKind,
+  NoticeReason,
+  TimelineEntry,
+} from '@/types/entities';
+import type { Tone } from './design/tokens';
+import { formatClock } from './format-time';
+
+const EVENTS: Record<IncidentEventKind, [string, Tone]> = {
+  tamper: [TAMPER_EVENT_TEXT.tamper, 'critical'],
+  powerCut: [TAMPER_EVENT_TEXT.powerCut, 'critical'],
+  moving: ['The bike is moving', 'critical'],
+  silent: ['The tracker went silent', 'moderate'],
+  contact: ['The tracker is back in contact', 'info'],
+  acknowledged: ['Acknowledged', 'success'],
+  cleared: ['Cleared by a normal report', 'success'],
+  superseded: ['Replaced by a newer tamper alert', 'moderate'],
+};
+
+const SETBACKS = {
+  retrying: 'failed, retrying',
+  failed: 'failed',
+  notSetUp: 'not set up',
+  cancelled: 'withdrawn',
+};
+
+export const DELIVERY_WORDS: Record<Channel, Record<DeliveryStatus, string>> = {
+  app: { ...SETBACKS, pending: 'waiting for a device', sent: 'delivered' },
+  email: { ...SETBACKS, pending: 'waiting to be sent', sent: 'sent' },
+};
+
+const noticeName = (reason: NoticeReason) =>
+  reason === 'raised' ? 'alert' : reason === 'reminder' ? 'reminder' : 'update';
+
+export function describeEntry(entry: TimelineEntry) {
+  const { id } = entry;
+  const time = formatClock(entry.at, { seconds: true });
+  if (entry.kind !== 'delivery') {
+    const [title, tone] = EVENTS[entry.kind];
+    return { id, title, tone, detail: entry.actor ? `${time} · by ${entry.actor}` : time };
+  }
+  const { channel, reason, status, recipient } = entry;
+  const title = `${channel === 'app' ? 'App' : 'E-mail'} ${noticeName(reason)} ${DELIVERY_WORDS[channel][status]}`;
+  const tone: Tone =
+    status === 'failed' ? 'critical' : status === 'retrying' ? 'moderate' : 'control';
+  return { id, title, tone, detail: `${time} · to ${recipient}` };
+}
