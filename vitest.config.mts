@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { findPostgres } from './__tests__/support/prerequisites.js';
+import { findPostgres } from './__tests__/support/prerequisites.mts';
 
 const project = (name: string, folder: string, env = {}) => ({
   extends: true as const,

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { TOAST_ERRORS } from '@/lib/api/query-client';
-import { editFeeds } from '@/lib/api/refresh';
+import { alertsInFeeds, editFeeds } from '@/lib/api/refresh';
 import { api, trpc } from '@/lib/api/trpc';
 import { haptic } from '@/lib/platform/haptics';
 import { askToConfirm } from '@/lib/stores/confirmation';
@@ -28,8 +28,15 @@ export function useAlertFeed(filter: FeedFilter) {
 export const useAlertSummary = (bikeId?: string) =>
   useQuery(trpc.alerts.summary.queryOptions({ bikeId }));
 
-export const useAlertDetail = (alertId: string) =>
-  useQuery(trpc.alerts.get.queryOptions({ alertId }));
+/** Starts from the feed's copy, so that an alert opens at once, and offline. */
+export function useAlertDetail(alertId: string) {
+  const query = useQuery(trpc.alerts.get.queryOptions({ alertId }));
+  const fromFeed = useMemo(() => {
+    const alert = alertsInFeeds().find(({ id }) => id === alertId);
+    return alert && { alert, trace: [], timeline: [] };
+  }, [alertId]);
+  return { data: query.data ?? fromFeed, error: query.error, refetch: query.refetch };
+}
 
 export function useIsUnread() {
   const userId = useAccount().data?.id;

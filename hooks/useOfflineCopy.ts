@@ -26,6 +26,7 @@ export function useOfflineCopy() {
       const trips = tripListOptions(bikeId);
       if (!isOpen(trips)) void queryClient.prefetchInfiniteQuery({ ...trips, pages: 1 });
       void queryClient.prefetchQuery(trpc.bikes.live.queryOptions({ bikeId }));
+      void queryClient.prefetchQuery(trpc.places.list.queryOptions({ bikeId }));
       if (!incident) continue;
       void queryClient.prefetchQuery(trpc.alerts.get.queryOptions({ alertId: incident.alertId }));
     }

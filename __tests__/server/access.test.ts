@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { apiRouter } from '@/src/server/routers';
 import { addDevice, apiFor, bearer, signIn, subscribe } from '../support/client';
 import { HOME } from '../support/reports';
-import { worldPerFile } from '../support/world';
+import { worldPerFile } from '../support/world-per-file';
 
 const world = worldPerFile();
 

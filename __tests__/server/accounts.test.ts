@@ -11,7 +11,7 @@ import {
   submitCode,
 } from '../support/client';
 import { HOME, range } from '../support/reports';
-import { worldPerFile } from '../support/world';
+import { worldPerFile } from '../support/world-per-file';
 
 const world = worldPerFile({
   env: {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { bearer, phoneOf, postJson, signIn, socketFor, subscribe } from '../support/client';
 import { north, range } from '../support/reports';
-import { worldPerFile } from '../support/world';
+import { worldPerFile } from '../support/world-per-file';
 
 const world = worldPerFile();
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDevice, bearer, postJson } from '../support/client';
 import { HOME, north, range, SPEC_EXAMPLE } from '../support/reports';
-import { worldPerFile } from '../support/world';
+import { worldPerFile } from '../support/world-per-file';
 
 const world = worldPerFile();
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { HOME, north, range } from '../support/reports';
-import { worldPerFile } from '../support/world';
+import { worldPerFile } from '../support/world-per-file';
 
 const world = worldPerFile();
 const types = async (bike) => (await bike.alerts()).map(({ type }) => type);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { phoneOf } from '../support/client';
-import { worldPerFile } from '../support/world';
+import { worldPerFile } from '../support/world-per-file';
 
 const world = worldPerFile();
 

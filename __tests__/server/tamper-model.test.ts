@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { phoneOf, signIn } from '../support/client';
-import { worldPerFile } from '../support/world';
+import { worldPerFile } from '../support/world-per-file';
 
 const world = worldPerFile();
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { phoneOf, signIn } from '../support/client';
 import { HOME, north, range } from '../support/reports';
-import { worldPerFile } from '../support/world';
+import { worldPerFile } from '../support/world-per-file';
 
 const world = worldPerFile();
 

@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 import { expect, test } from 'vitest';
 import { north, range } from '../support/reports';
-import { worldPerFile } from '../support/world';
+import { worldPerFile } from '../support/world-per-file';
 
 const world = worldPerFile();
 

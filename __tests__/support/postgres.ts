@@ -2,7 +2,7 @@ import { execFile, execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { promisify } from 'node:util';
 import { freePort, removeFolder, tempFolder } from './machine';
-import { findPostgres } from './prerequisites';
+import { findPostgres } from './prerequisites.mts';
 
 /** A private PostgreSQL cluster with default settings, on loopback. */
 export async function startPostgres() {

@@ -1,5 +1,4 @@
 import { sql } from 'drizzle-orm';
-import { afterAll, afterEach, beforeAll } from 'vitest';
 import { openInMemory } from '@/src/db/embedded';
 import { openPostgres } from '@/src/db/postgres';
 import { startServer } from '@/src/server/server';
@@ -58,18 +57,4 @@ export async function startWorld({ env = {}, database: given } = {}) {
   };
   await world.listen();
   return world;
-}
-
-/** One world for a test file. Each test starts with no users, bikes or spent limits. */
-export function worldPerFile(options) {
-  let world;
-  beforeAll(async () => {
-    world = await startWorld(options);
-  });
-  afterEach(() => world.rows('with gone as (delete from users) delete from attempts'));
-  afterAll(() => world.stop());
-  return new Proxy(
-    {},
-    { get: (_, key) => world[key], set: (_, key, value) => Reflect.set(world, key, value) },
-  );
 }

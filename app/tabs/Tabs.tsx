@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { Icon } from '@/components/universal/display/Icon';
 import { useAlertSummary } from '@/hooks/alerts';
 import { usePalette } from '@/hooks/usePalette';
@@ -9,6 +10,9 @@ import { formatCount } from '@/types/limits';
 import { AccountScreen } from './AccountScreen';
 import { AlertsScreen } from './AlertsScreen';
 import { BikesScreen } from './BikesScreen';
+
+// The default on phones. In a browser it takes hidden screens out of the keyboard's reach.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -49,14 +53,7 @@ export function Tabs() {
       })}
     >
       <Tab.Screen name="Bikes" component={BikesScreen} />
-      <Tab.Screen
-        name="Alerts"
-        component={AlertsScreen}
-        options={{
-          tabBarBadge: badge,
-          tabBarAccessibilityLabel: badge ? `Alerts, ${badge} unread` : 'Alerts',
-        }}
-      />
+      <Tab.Screen name="Alerts" component={AlertsScreen} options={{ tabBarBadge: badge }} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

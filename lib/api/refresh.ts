@@ -27,6 +27,13 @@ export const refreshLiveData = refresher((procedure) =>
   /^(bikes|alerts|places|push),/.test(procedure),
 );
 
+export function alertsInFeeds(): Alert[] {
+  const feeds = queryClient.getQueriesData<InfiniteData<Page<Alert>>>(
+    trpc.alerts.list.pathFilter(),
+  );
+  return feeds.flatMap(([, feed]) => feed?.pages.flatMap(({ items }) => items) ?? []);
+}
+
 export function editFeeds(edit: (alerts: Alert[]) => Alert[]) {
   queryClient.setQueriesData<InfiniteData<Page<Alert>>>(
     trpc.alerts.list.pathFilter(),
@@ -45,11 +52,7 @@ function bikeIdOf({ queryKey, state }: Query): string | undefined {
 export function forgetOtherBikes(bikeIds: Bike['id'][]) {
   const isGone = (bikeId?: string) => bikeId !== undefined && !bikeIds.includes(bikeId);
   void queryClient.resetQueries({ predicate: (query) => isGone(bikeIdOf(query)) });
-  const feeds = queryClient.getQueriesData<InfiniteData<Page<Alert>>>(
-    trpc.alerts.list.pathFilter(),
-  );
-  const alerts = feeds.flatMap(([, feed]) => feed?.pages.flatMap(({ items }) => items) ?? []);
-  if (alerts.some(({ bikeId }) => isGone(bikeId))) {
+  if (alertsInFeeds().some(({ bikeId }) => isGone(bikeId))) {
     editFeeds((items) => items.filter(({ bikeId }) => !isGone(bikeId)));
   }
 }

@@ -29,7 +29,7 @@ export const ALERT_TYPES_IN_ORDER = Object.keys(ALERT_LOOKS) as AlertType[];
 export const PIN_TONES: Record<TripEventType, Tone> = {
   overspeed: 'moderate',
   harshAccel: 'success',
-  harshBrake: 'critical',
+  harshBrake: 'info',
   harshCorner: 'violet',
 };
 

@@ -44,7 +44,7 @@ export function AlertView({
   const marker: MapMarker | null = fix && {
     ...fix,
     key: 'alert',
-    shape: 'vehicle',
+    shape: trace.length > 0 ? 'dot' : 'vehicle',
     tone,
     label: `${ALERT_TITLES[alert.type]} position`,
   };

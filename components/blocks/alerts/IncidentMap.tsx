@@ -24,15 +24,13 @@ export function IncidentMap({
     ],
     [recent, trail],
   );
-  const start = trail
-    .slice(0, 1)
-    .map((at): MapMarker => ({
-      ...at,
-      key: 'start',
-      shape: 'dot',
-      tone: 'foreground',
-      label: 'Where it began',
-    }));
+  const start = trail.slice(0, 1).map((at): MapMarker => ({
+    ...at,
+    key: 'start',
+    shape: 'dot',
+    tone: 'foreground',
+    label: 'Where it began',
+  }));
   const bike = live ? bikeMarkers(live, now) : [];
   if (start.length + bike.length === 0) return null;
   return (

@@ -10,6 +10,7 @@ interface Props {
 
 export function SpeedGraph({ samples, limit }: Props) {
   const units = useUnits();
+  if (samples.length === 0) return null;
   const peak = formatSpeed(Math.max(0, ...samples.map(({ speedKph }) => speedKph)), units);
   return (
     <LineChart

@@ -8,7 +8,11 @@ export function TripFigures({ trip }: { trip: Trip }) {
   return (
     <MetricRow>
       <Metric small label="Distance" value={formatDistance(trip.distanceM, units)} />
-      <Metric small label="Duration" value={formatDuration(trip.durationS)} />
+      <Metric
+        small
+        label="Duration"
+        value={formatDuration(Math.round(trip.durationS / 60) * 60 || trip.durationS)}
+      />
       <Metric small label="Average" value={formatSpeed(trip.avgKph, units)} />
       <Metric small label="Energy" value={`${Math.round(trip.energyWh)} Wh`} />
     </MetricRow>

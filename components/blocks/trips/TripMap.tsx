@@ -11,16 +11,14 @@ export function TripMap({ trip }: { trip: TripDetail }) {
     () => polyline.decode(trip.polyline).map(([lat, lon]) => ({ lat, lon })),
     [trip.polyline],
   );
-  const lines = useMemo(() => [{ points: route, tone: 'info' } as const], [route]);
-  const start = route
-    .slice(0, 1)
-    .map((at): MapMarker => ({
-      ...at,
-      key: 'start',
-      shape: 'dot',
-      tone: 'foreground',
-      label: 'Start',
-    }));
+  const lines = useMemo(() => [{ points: route, tone: 'control' } as const], [route]);
+  const start = route.slice(0, 1).map((at): MapMarker => ({
+    ...at,
+    key: 'start',
+    shape: 'dot',
+    tone: 'foreground',
+    label: 'Start',
+  }));
   const pins = trip.events.map(({ type, lat, lon }, index): MapMarker => ({
     key: `${index}`,
     shape: 'dot',

@@ -47,8 +47,8 @@ export function LineChart({ label, points, threshold, formatX }: Props) {
                 <ChartLabel x={LEFT - 6} y={toY(y) + 4} textAnchor="end">{`${y}`}</ChartLabel>
               </G>
             ))}
-            {points.length > 0 && curve(palette.info, 0.08)}
-            {threshold && points.length > 0 && (
+            {curve(palette.info, 0.08)}
+            {threshold && (
               <>
                 <Defs>
                   <ClipPath id={clip}>

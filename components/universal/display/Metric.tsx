@@ -16,7 +16,7 @@ interface Props {
 export function Metric({ label, value, tone, small, children }: Props) {
   const parts = (value ?? '–').split(/( [^\d\s]+ ?)/);
   return (
-    <View className="min-w-[64px] flex-auto basis-0 gap-0.5">
+    <View className={children ? 'min-w-[80px] flex-1 gap-0.5' : 'flex-auto gap-0.5'}>
       <Text size={12} weight={500} tone="mutedText">
         {label}
       </Text>

@@ -15,7 +15,11 @@ interface Props extends MapScene, Pick<SurfaceProps, 'onPick'> {
 export function MapView({ label, fit, onPick, className, ...scene }: Props) {
   const [following, setFollowing] = useState(true);
   return (
-    <View role="region" aria-label={label} className={cn('overflow-hidden bg-muted', className)}>
+    <View
+      role="region"
+      aria-label={label}
+      className={cn('overflow-hidden border-b border-border bg-muted', className)}
+    >
       <MapSurface
         scene={scene}
         bounds={following ? boundsOf(fit) : null}

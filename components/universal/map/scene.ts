@@ -30,7 +30,7 @@ export interface SurfaceProps {
 
 export const MAP_PADDING = 36;
 export const LINE_WIDTH = 4;
-const CLOSEST_VIEW_M = 150;
+const CLOSEST_VIEW_M = 100;
 
 /** A point with no radius still gets some surroundings, so that one fix does not zoom in without end. */
 export function boundsOf(points: (LatLon & { radiusM?: number })[]): Bounds | null {

@@ -1,0 +1,159 @@
+import axe from 'axe-core';
+import { expect } from 'vitest';
+import { browserPerFile, browserTest } from '../support/browser-per-file';
+import { addDevice, pairBike, signIn } from '../support/client';
+import { showcase } from '../support/showcase';
+
+// Visits every screen in every state. With SCREENSHOTS=folder it also saves a picture of each.
+
+const { world, open } = browserPerFile();
+const LONG_NAME = 'The <b>long</b> blue cargo bike, no. 400';
+
+function smallOrClipped() {
+  const controls = [
+    ...document.querySelectorAll(
+      '[role=button],[role=switch],[role=radio],[role=tab],button,input',
+    ),
+  ];
+  const small = controls
+    .filter(
+      (control) => control.checkVisibility() && !control.closest('[aria-hidden=true],[inert]'),
+    )
+    .filter(
+      ({ offsetWidth, offsetHeight }) =>
+        offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 44,
+    )
+    .map((control) => `Small target: ${control.ariaLabel ?? control.textContent}`);
+  return document.documentElement.scrollWidth > innerWidth
+    ? [...small, 'The page is too wide']
+    : small;
+}
+
+function inspector(app, variant) {
+  const { page } = app;
+  return async function inspect(name, readyText) {
+    await app.see(readyText);
+    await page.evaluate(axe.source);
+    const { violations } = await page.evaluate('axe.run({ resultTypes: ["violations"] })');
+    const serious = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+    expect.soft([...serious, ...(await page.evaluate(smallOrClipped))], name).toEqual([]);
+    if (process.env.SCREENSHOTS)
+      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${variant}-${name}.png` });
+  };
+}
+
+const scrollTo = (app, words) => app.text(words).last().scrollIntoViewIfNeeded();
+
+const VARIANTS = [
+  ['light', 360, 'km', 'Commuter'],
+  ['dark', 360, 'mi', LONG_NAME],
+  ['light', 430, 'mi', LONG_NAME],
+  ['dark', 430, 'km', 'Commuter'],
+].map(([colorScheme, width, units, name]) => ({
+  variant: `${colorScheme}-${width}`,
+  units,
+  name,
+  options: { colorScheme, viewport: { width, height: width * 2.1 }, reducedMotion: 'reduce' },
+}));
+
+browserTest.each(VARIANTS)('full screens, $variant', async ({ variant, units, name, options }) => {
+  const { owner, bikeId, placeId, overspeedId, tripId, steal } = await showcase(world, { name });
+  await owner.api.account.update.mutate({ units });
+  const app = await open({ user: owner, ...options });
+  const inspect = inspector(app, variant);
+  for (const [screen, path, ...texts] of [
+    ['bikes', '/', 'Riding'],
+    ['live-map', `/bikes/${bikeId}`, 'Home'],
+    ['alerts', '/alerts', 'Left Home'],
+    ['overspeed', `/alerts/${overspeedId}`, 'Time over', 'Delete alert'],
+    ['trips', `/bikes/${bikeId}/trips`, 'By week'],
+    ['trip', `/trips/${tripId}`, 'Distance', 'Delete trip'],
+    ['places', `/bikes/${bikeId}/places`, 'Home'],
+    ['place-editor', `/bikes/${bikeId}/place/${placeId}`, 'Radius'],
+    ['settings', `/bikes/${bikeId}/settings`, 'Speed limit', 'rider@example.com', 'Unpair bike'],
+    ['account', '/account', 'E-mail is on', 'Delete account'],
+  ]) {
+    await app.visit(path);
+    for (const [index, words] of texts.entries()) {
+      if (index > 0) await scrollTo(app, words);
+      await inspect(index > 0 ? `${screen}-${index + 1}` : screen, words);
+    }
+  }
+
+  await app.tab('Bikes');
+  const alertId = await steal();
+  await inspect('bikes-tampered', /^Cargo: /);
+  await app.visit('/alerts');
+  await inspect('alerts-tampered', 'Acknowledge');
+  await app.visit(`/alerts/${alertId}`);
+  await inspect('incident', 'Acknowledge');
+  await app.tap('Acknowledge');
+  await inspect('acknowledge', 'Acknowledge this alert?');
+  await app.confirm('Acknowledge');
+  await app.see('Acknowledged. It clears at the tracker’s next normal report.');
+  await scrollTo(app, 'Live Map');
+  await inspect('incident-acknowledged', 'Acknowledged, waiting for the tracker');
+  expect(app.complaints).toEqual([]);
+
+  await app.saved('acknowledged');
+  await app.context.setOffline(true);
+  await app.visit(`/bikes/${bikeId}`);
+  await inspect('live-map-offline', 'Offline');
+});
+
+browserTest.each(VARIANTS)(
+  'empty, loading and failing screens, $variant',
+  async ({ variant, name, options }) => {
+    const signedOut = await open(options);
+    const inspectSignIn = inspector(signedOut, variant);
+    await inspectSignIn('sign-in', 'Use a passkey');
+    await signedOut.type('E-mail address', 'owner@example.com');
+    await signedOut.tap('Send code');
+    await signedOut.type('Code', '12');
+    await signedOut.tap('Sign in');
+    await inspectSignIn('sign-in-code', 'The code has 6 digits');
+    expect(signedOut.complaints).toEqual([]);
+
+    const user = await signIn(world);
+    const app = await open({ user, ...options, permissions: [], serviceWorkers: 'block' });
+    const inspect = inspector(app, variant);
+    await inspect('bikes-empty', 'No bikes yet');
+    await app.tab('Alerts');
+    await inspect('alerts-empty', 'No alerts.');
+    await app.visit('/add-bike');
+    await app.type('Device ID', (await addDevice(world)).deviceId.slice(1));
+    await app.tap('Save');
+    await inspect('add-bike', 'A device ID has 15 digits');
+
+    const { bikeId } = await pairBike(world, user, name);
+    await app.visit('/');
+    await inspect('bikes-waiting', 'Waiting for first signal');
+    for (const [screen, path, words] of [
+      ['live-map-waiting', `/bikes/${bikeId}`, 'Waiting for first signal'],
+      ['trips-empty', `/bikes/${bikeId}/trips`, 'Ride to record your first trip.'],
+      ['places-empty', `/bikes/${bikeId}/places`, 'No places yet'],
+      ['place-editor-new', `/bikes/${bikeId}/place`, 'Radius'],
+      ['not-found', `/trips/${bikeId}`, 'Not available'],
+    ]) {
+      await app.visit(path);
+      await inspect(screen, words);
+    }
+
+    await world.restart({ SMTP_URL: '' });
+    await app.visit('/account');
+    await inspect('account-unreachable', 'Nothing can reach a locked phone in time');
+    await world.restart();
+
+    await app.page.route('**/api/trpc/**', () => {});
+    await app.visit(`/alerts/${bikeId}`);
+    await app.named('progressbar', 'Loading').waitFor();
+    await inspect('loading', 'Alert');
+    await app.page.route('**/api/trpc/**', (route) =>
+      route.fulfill({ status: 502, body: '<h1>Bad gateway</h1>' }),
+    );
+    await app.page.reload();
+    await inspect('failing', 'Could not load this');
+  },
+);

@@ -1,0 +1,91 @@
+import vm from 'node:vm';
+import { jest } from '@jest/globals';
+import 'react-native-gesture-handler/jestSetup';
+
+// Stand-ins for what only a phone has. The network is real: Node's own, to a real server.
+
+for (const name of ['fetch', 'AbortController', 'URL']) {
+  Object.defineProperty(globalThis, name, {
+    value: vm.runInThisContext(name),
+    configurable: true,
+    writable: true,
+  });
+}
+globalThis.WebSocket = require('ws');
+
+jest.mock('@/lib/api/server-url', () => ({
+  SERVER_URL: `http://127.0.0.1:${31_000 + (process.pid % 1000)}`,
+}));
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn((listener) => {
+    listener({ isConnected: true });
+    return () => {};
+  }),
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-haptics', () => ({
+  impactAsync: jest.fn(async () => {}),
+  ImpactFeedbackStyle: { Light: 'light', Medium: 'medium' },
+}));
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  useCameraPermissions: () => [null, async () => ({ granted: true })],
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(async () => {}),
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+}));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5, MAX: 7 },
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(async () => {}),
+  setNotificationChannelAsync: jest.fn(async () => {}),
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
+}));
+
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = require('react');
+  class NativeMap extends Component {
+    animateToRegion() {}
+    render() {
+      return createElement('NativeMap', { ...this.props, testID: 'native-map' });
+    }
+  }
+  return {
+    __esModule: true,
+    default: NativeMap,
+    Marker: 'Marker',
+    Circle: 'Circle',
+    Polyline: 'Polyline',
+  };
+});

@@ -1,0 +1,72 @@
+import { chromium } from 'playwright-core';
+import { findChromium } from './prerequisites.mts';
+
+export const launchChromium = (args = []) =>
+  chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-background-networking', '--disable-component-update', ...args],
+  });
+
+/** A phone-sized window on the app, signed in as `user` if one is given, with what a person does there. */
+export async function openApp(
+  browser,
+  { publicUrl },
+  { user, path = '/', prepare, ...options } = {},
+) {
+  const origins = user
+    ? [{ origin: publicUrl, localStorage: [{ name: 'session', value: user.token }] }]
+    : [];
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 800 },
+    timezoneId: 'UTC',
+    locale: 'en-GB',
+    permissions: ['notifications'],
+    storageState: { cookies: [], origins },
+    ...options,
+  });
+  context.setDefaultTimeout(20_000);
+  const complaints = [];
+  context.on('request', (request) => {
+    const url = request.url();
+    if (!url.startsWith(publicUrl) && !/^(data|blob):/.test(url))
+      complaints.push(`Request to ${url}`);
+  });
+  const page = await context.newPage();
+  page.on('pageerror', (error) => complaints.push(error.message));
+  page.on('console', (message) => {
+    if (['error', 'warning'].includes(message.type())) complaints.push(message.text());
+  });
+  await prepare?.(page, context);
+  await page.goto(publicUrl + path);
+
+  const named = (role, name) => page.getByRole(role, { name, exact: typeof name === 'string' });
+  const text = (words) => page.getByText(words, { exact: true }).filter({ visible: true });
+  return {
+    page,
+    context,
+    complaints,
+    named,
+    text,
+    visit: (to) => page.goto(publicUrl + to),
+    button: (name) => named('button', name),
+    tap: (name) => named('button', name).last().click(),
+    tab: (name) => page.getByRole('tab', { name }).click(),
+    type: (label, value) => named('textbox', label).fill(value),
+    see: (words) => text(words).first().waitFor(),
+    gone: (words) => text(words).first().waitFor({ state: 'hidden' }),
+    confirm: (name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
+    notifications: () =>
+      page.evaluate(async () => {
+        const shown = await (await navigator.serviceWorker.ready).getNotifications();
+        return shown.map(({ body }) => body);
+      }),
+    /** Waits until the app could be opened offline, with this text in its saved data. */
+    async saved(words) {
+      await page.evaluate(() => navigator.serviceWorker.ready);
+      await page.waitForFunction(
+        (wanted) => localStorage.getItem('cache')?.includes(wanted),
+        words,
+      );
+    },
+  };
+}
