@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
-const { API_URL, GOOGLE_MAPS_API_KEY, APP_ID = 'com.example.ebiketracker' } = process.env;
+const API_URL = process.env.API_URL;
+const APP_ID = process.env.APP_ID ?? 'com.example.ebiketracker';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 const server = API_URL ? new URL(API_URL) : undefined;
 // Passkeys and mail links are tied to a domain, which phones verify over HTTPS.
 const domain = server?.protocol === 'https:' ? server.hostname : undefined;

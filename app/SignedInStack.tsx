@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
 import { TamperBanner } from '@/components/blocks/alerts/TamperBanner';
 import { ConnectionBanner } from '@/components/universal/feedback/ConnectionBanner';
+import { ScreenBoundary } from '@/components/universal/feedback/ScreenBoundary';
 import type { Routes } from '@/lib/navigation';
 import { useLinkStore } from '@/lib/stores/link';
 import { BikeAlertsScreen } from './bike/BikeAlertsScreen';
@@ -32,7 +33,10 @@ export function SignedInStack() {
       <TamperBanner />
       <ConnectionBanner />
       {/* Without the flex, a card in a browser grows with its content instead of scrolling it. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AddBike" component={AddBikeScreen} />
         <Stack.Screen name="LiveMap" component={LiveMapScreen} />

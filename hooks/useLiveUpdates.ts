@@ -21,7 +21,7 @@ function poll(refresh = refreshEverything) {
 /** Keeps everything on screen, and the alerts, up to date while the user is signed in. */
 export function useLiveUpdates(token: string) {
   const { data: bikes } = useBikes();
-  const troubled = useConnectionStore((state) => state.unreachable || state.serverFailing);
+  const troubled = useConnectionStore((state) => state.offline || state.serverFailing);
   const moving = bikes?.some(({ state }) => state === 'riding' || state === 'tampered') ?? false;
 
   useEffect(() => {
@@ -36,8 +36,8 @@ export function useLiveUpdates(token: string) {
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && poll());
     // It also calls back at once, which is the first poll.
     const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
-      useConnectionStore.setState({ noNetwork: isConnected === false });
-      if (isConnected !== false) poll();
+      if (isConnected === false) useConnectionStore.setState({ offline: true });
+      else poll();
     });
     return () => {
       stopSocket();

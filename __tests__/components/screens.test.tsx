@@ -1,5 +1,4 @@
 import { afterEach, expect, test } from '@jest/globals';
-import '@shopify/flash-list/jestSetup';
 import {
   act,
   cleanup,
@@ -18,7 +17,7 @@ import { HOME, north } from '../support/reports';
 import { demoPerFile } from './support/demo';
 
 const newBike = demoPerFile();
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
 const see = async (words) => expect((await screen.findAllByText(words)).length).toBeGreaterThan(0);
 const tap = async (name) =>

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '@/components/universal/display/Icon';
@@ -12,7 +13,7 @@ import { AlertsScreen } from './AlertsScreen';
 import { BikesScreen } from './BikesScreen';
 
 // The default on phones. In a browser it takes hidden screens out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -15,13 +15,13 @@ export async function watchedFetch(url: RequestInfo | URL, init?: RequestInit): 
   );
   try {
     const response = await fetch(url, { ...init, signal: abort.signal });
-    useConnectionStore.setState({ unreachable: false });
+    useConnectionStore.setState({ offline: false });
     // Read here, so that the time limit covers a body that stalls.
     const { status, headers } = response;
     const text = await response.text();
     return { ok: response.ok, status, headers, json: async () => JSON.parse(text) } as Response;
   } catch {
-    useConnectionStore.setState({ unreachable: true });
+    useConnectionStore.setState({ offline: true });
     throw unreachableError();
   } finally {
     clearTimeout(timer);

@@ -1,12 +1,10 @@
 import { create } from 'zustand';
 
 export const useConnectionStore = create(() => ({
-  noNetwork: false,
-  /** The last call timed out or got no answer. */
-  unreachable: false,
+  /** The network is gone or a call got no answer, and no call has been answered since. */
+  offline: false,
   /** The server answered the last query with an error of its own. */
   serverFailing: false,
 }));
 
-export const useOffline = () =>
-  useConnectionStore(({ noNetwork, unreachable }) => noNetwork || unreachable);
+export const useOffline = () => useConnectionStore(({ offline }) => offline);

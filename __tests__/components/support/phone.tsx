@@ -74,12 +74,11 @@ jest.mock('expo-notifications', () => ({
 }));
 
 jest.mock('react-native-maps', () => {
-  const { Component, createElement } = require('react');
-  class NativeMap extends Component {
-    animateToRegion() {}
-    render() {
-      return createElement('NativeMap', { ...this.props, testID: 'native-map' });
-    }
+  const { useImperativeHandle } = require('react');
+  const { jsx } = require('react/jsx-runtime');
+  function NativeMap({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ animateToRegion() {} }));
+    return jsx('NativeMap', { ...props, testID: 'native-map' });
   }
   return {
     __esModule: true,
@@ -89,3 +88,18 @@ jest.mock('react-native-maps', () => {
     Polyline: 'Polyline',
   };
 });
+
+// Nothing has a size here, and FlashList renders only the rows that fit.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(900),
+    measureFirstChildLayout: sized(900),
+    measureItemLayout: sized(100),
+  };
+});
+
+// Answers come from a real server whenever they like, so updates cannot all be wrapped in act().
+const { error } = console;
+console.error = (...args) => `${args[0]}`.includes('not wrapped in act') || error(...args);

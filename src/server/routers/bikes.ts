@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { bikes, sessions } from '@/src/db/schema';
 import { bikeSettingsInput, claimInput } from '@/types/inputs';
 import { memberProcedure, ownerProcedure, router, signedInProcedure } from '../middleware/trpc';
-import { countAttempt, refundAttempt } from '../services/attempts';
+import { limitFailures } from '../services/attempts';
 import { advanceBikes } from '../services/bike-state/advance';
 import { changeBike } from '../services/bike-state/lock';
 import { listBikes, liveView, loadBike } from '../services/bike-view';
@@ -14,9 +14,9 @@ export const bikesRouter = router({
 
   claim: signedInProcedure.input(claimInput).mutation(async ({ ctx, input }) => {
     const { core, db, userId, caller } = ctx;
-    await countAttempt(core, 'failedClaims', userId);
-    const bikeId = await claimDevice(core, caller, input);
-    await refundAttempt(core, 'failedClaims', userId);
+    const bikeId = await limitFailures(core, 'failedClaims', userId, (tx) =>
+      claimDevice({ ...core, db: tx }, caller, input),
+    );
     return loadBike(db, userId, bikeId);
   }),
 

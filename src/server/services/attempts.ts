@@ -1,5 +1,6 @@
 import { TRPCError } from '@trpc/server';
 import { eq, sql } from 'drizzle-orm';
+import type { Db } from '@/src/db/database';
 import { attempts } from '@/src/db/schema';
 import { DAY, HOUR, MINUTE } from '@/types/time';
 import { formatDuration } from '@/types/units';
@@ -50,4 +51,21 @@ export async function refundAttempt(core: Core, limit: Limit, subject: string) {
     .update(attempts)
     .set({ count: sql`${attempts.count} - 1` })
     .where(eq(attempts.keyHash, keyOf(limit, subject)));
+}
+
+/** The counter's row lock makes a subject's attempts take turns, so successes never add up. */
+export async function limitFailures<Result>(
+  core: Core,
+  limit: Limit,
+  subject: string,
+  attempt: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const [outcome] = await core.db.transaction(async (db) => {
+    await countAttempt({ ...core, db }, limit, subject);
+    const settled = await Promise.allSettled([db.transaction(attempt)]);
+    if (settled[0].status === 'fulfilled') await refundAttempt({ ...core, db }, limit, subject);
+    return settled;
+  });
+  if (outcome.status === 'rejected') throw outcome.reason;
+  return outcome.value;
 }
