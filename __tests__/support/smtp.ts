@@ -24,7 +24,10 @@ export async function startSmtp() {
           done(smtp.refused.has(address) ? refusal : undefined);
         },
         async onData(stream, session, done) {
-          const mail = await PostalMime.parse(Buffer.concat(await stream.toArray()));
+          // A sender that is killed leaves half a message.
+          const chunks = await stream.toArray().catch(() => null);
+          if (!chunks) return;
+          const mail = await PostalMime.parse(Buffer.concat(chunks));
           await smtp.hold?.(mail);
           smtp.mails.push({ ...mail, recipients: session.envelope.rcptTo });
           done();

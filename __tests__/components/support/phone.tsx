@@ -35,6 +35,7 @@ jest.mock('@react-native-community/netinfo', () => ({
     return () => {};
   }),
 }));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-haptics', () => ({

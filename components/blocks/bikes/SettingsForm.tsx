@@ -48,7 +48,7 @@ export function SettingsForm({ bike, children }: { bike: Bike; children: ReactNo
     resetOptions: { keepDirtyValues: true },
   });
   // Reading dirtyFields is what makes the form track them, which keepDirtyValues needs.
-  const isDirty = Object.keys(formState.dirtyFields).length > 0 && formState.isDirty;
+  const { isDirty, dirtyFields: _tracked } = formState;
   useUnsavedGuard(isDirty);
   const save = handleSubmit((settings) =>
     update.mutate(

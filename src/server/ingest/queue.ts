@@ -12,21 +12,21 @@ interface Waiting extends Submission {
 // All in reports. A tamper report may fill the queue to twice these bounds.
 const MAX_WAITING = 50_000;
 const MAX_WAITING_PER_DEVICE = 20_000;
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
+/** A transaction has a fixed cost, so a second one at once pays off only for this many. */
+const WORTH_ANOTHER_LANE = 16;
 
 /** Commits all that is waiting in one transaction. Devices take turns, so none can starve another. */
 export class IngestQueue {
   private readonly lines = new Map<string, { waiting: Waiting[]; size: number }>();
   private readonly inTransaction = new Set<string>();
   private size = 0;
-  private freeLanes: number;
+  private busyLanes = 0;
 
   constructor(
     private readonly core: Core,
-    lanes: number,
-  ) {
-    this.freeLanes = lanes;
-  }
+    private readonly lanes: number,
+  ) {}
 
   /** Resolves once the reports are committed. */
   submit(submission: Submission): Promise<Counts> {
@@ -41,12 +41,13 @@ export class IngestQueue {
       line.size += weight(submission);
       this.size += weight(submission);
       this.lines.set(deviceId, line);
-      if (this.freeLanes > 0) void this.runLane();
+      if (this.busyLanes < this.lanes && this.size > this.busyLanes * WORTH_ANOTHER_LANE)
+        void this.runLane();
     });
   }
 
   private async runLane() {
-    this.freeLanes--;
+    this.busyLanes++;
     for (;;) {
       // Lets the requests already on the wire join the batch.
       await new Promise(setImmediate);
@@ -65,7 +66,7 @@ export class IngestQueue {
       );
       for (const { deviceId } of batch) this.inTransaction.delete(deviceId);
     }
-    this.freeLanes++;
+    this.busyLanes--;
   }
 
   private takeBatch(): Waiting[] {

@@ -1,5 +1,5 @@
 import { EventEmitter, on } from 'node:events';
-import { and, isNotNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { anyOf } from '@/src/db/bulk';
 import type { Database, Db } from '@/src/db/database';
 import { members } from '@/src/db/schema';
@@ -9,12 +9,9 @@ const CHANNEL = 'wake';
 
 export async function wakeMembers(tx: Db, bikeIds: string[]) {
   if (bikeIds.length === 0) return;
-  await tx
-    .select({
-      sent: sql`count(pg_notify(${CHANNEL}, ${members.userId} || ' ' || ${members.bikeId}))`,
-    })
-    .from(members)
-    .where(and(anyOf(members.bikeId, bikeIds), isNotNull(members.userId)));
+  await tx.execute(sql`
+    select count(pg_notify(${CHANNEL}, user_id || ' ' || bike_id))
+    from members where ${anyOf(members.bikeId, bikeIds)} and user_id is not null`);
 }
 
 export async function wakeUser(tx: Db, userId: string) {

@@ -31,7 +31,7 @@ export async function advanceBikes(tx: Db, core: Core, inputsOf: Iterable<[Locke
 
     // Only a tick moves the due time later. Leaving it alone keeps the update off the indexes.
     const ticked = inputs.some(({ kind }) => kind === 'tick');
-    const wasDueAt = ticked ? Infinity : (bike.dueAt?.getTime() ?? Infinity);
+    const wasDueAt = ticked ? Infinity : (bike.dueAt ?? Infinity);
     const dueAt = Math.min(wasDueAt, nextDueAt(run.memory, core.listeningSince));
     const { id } = bike;
     states.push({ id, memory: run.memory, dueAt: dueAt === Infinity ? null : new Date(dueAt) });
@@ -58,13 +58,23 @@ export async function advanceBikes(tx: Db, core: Core, inputsOf: Iterable<[Locke
 }
 
 function positionRow(bikeId: string, { report, time, receivedAt, marks, overMs }: JudgedReport) {
-  const timed = report.ts !== null;
+  // Spelled out, since a spread that overrides a field is several times slower.
+  const { lat, lon, speedKph, headingDeg, batteryPct, accelMs2, lateralMs2, ignition, event } =
+    report;
   return {
-    ...report,
-    ts: new Date(time),
     bikeId,
+    ts: new Date(time),
     receivedAt: new Date(receivedAt),
-    timed,
+    timed: report.ts !== null,
+    lat,
+    lon,
+    speedKph,
+    headingDeg,
+    batteryPct,
+    accelMs2,
+    lateralMs2,
+    ignition,
+    event,
     marks,
     overMs,
   };

@@ -1,13 +1,23 @@
 import { TRPCError } from '@trpc/server';
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { anyOf } from '@/src/db/bulk';
 import type { Db } from '@/src/db/database';
-import { bikes, devices, members, places } from '@/src/db/schema';
+import { bikes, members, places } from '@/src/db/schema';
+import type { BikeMemory } from '@/src/rules/memory';
 import type { WatchedPlace } from '@/src/rules/places';
+import type { RuleSettings } from '@/src/rules/run-rules';
 import type { Core } from '../../core';
 import { wakeMembers } from '../wake';
 
-export type LockedBike = Awaited<ReturnType<typeof lockBikes>>[number];
+export interface LockedBike extends RuleSettings {
+  id: string;
+  deviceId: string;
+  keyHash: string;
+  batteryWh: number;
+  memory: BikeMemory;
+  dueAt: number | null;
+  places: WatchedPlace[];
+}
 
 export const bikeNotFound = () => new TRPCError({ code: 'NOT_FOUND', message: 'Bike not found' });
 
@@ -15,33 +25,23 @@ export const bikeNotFound = () => new TRPCError({ code: 'NOT_FOUND', message: 'B
  * Whatever writes a bike's state, alerts, places or members holds this lock. It is taken in id
  * order, so that two transactions never wait for each other.
  */
-export async function lockBikes(tx: Db, which: SQL) {
-  const rows = await tx
-    .select({
-      id: bikes.id,
-      deviceId: bikes.deviceId,
-      keyHash: devices.keyHash,
-      batteryWh: bikes.batteryWh,
-      speedLimitKph: bikes.speedLimitKph,
-      lowBatteryPct: bikes.lowBatteryPct,
-      sensitivity: bikes.sensitivity,
-      memory: bikes.memory,
-      dueAt: bikes.dueAt,
-    })
-    .from(bikes)
-    .innerJoin(devices, eq(devices.deviceId, bikes.deviceId))
-    .where(which)
-    .orderBy(bikes.id)
-    .for('no key update', { of: bikes });
-  const locked = new Map(rows.map((row) => [row.id, { ...row, places: [] as WatchedPlace[] }]));
+export async function lockBikes(tx: Db, which: SQL): Promise<LockedBike[]> {
+  // Plain SQL, since every report comes through here and the query builder maps each cell slowly.
+  const { rows: locked } = await tx.execute<LockedBike & Record<string, unknown>>(sql`
+    select id, device_id as "deviceId", key_hash as "keyHash", battery_wh as "batteryWh",
+      speed_limit_kph as "speedLimitKph", low_battery_pct as "lowBatteryPct", sensitivity, memory,
+      round(date_part('epoch', due_at) * 1000) as "dueAt"
+    from bikes join devices using (device_id)
+    where ${which} order by id for no key update of bikes`);
+  const placesOf = new Map(locked.map((bike) => [bike.id, (bike.places = [] as WatchedPlace[])]));
 
   // A statement of its own: the one above would not see changes made while it waited for a lock.
-  const watched = await tx
-    .select()
-    .from(places)
-    .where(anyOf(places.bikeId, [...locked.keys()]));
-  for (const place of watched) locked.get(place.bikeId)?.places.push(place);
-  return [...locked.values()];
+  const { rows: watched } = await tx.execute<WatchedPlace & { bikeId: string }>(sql`
+    select id, bike_id as "bikeId", name, lat, lon, radius_m as "radiusM",
+      on_enter as "onEnter", on_exit as "onExit", inside_now as "insideNow"
+    from places where ${anyOf(places.bikeId, [...placesOf.keys()])}`);
+  for (const place of watched) placesOf.get(place.bikeId)?.push(place);
+  return locked;
 }
 
 /** A user's change to one bike. Its members' apps are woken when it commits. */

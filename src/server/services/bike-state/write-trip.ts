@@ -1,7 +1,7 @@
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { Db } from '@/src/db/database';
 import { positions, trips } from '@/src/db/schema';
-import { FINAL_STOP, summariseTrip } from '@/src/rules/trip-summary';
+import { FINAL_STOP, summariseTrip, type TripPoint } from '@/src/rules/trip-summary';
 import type { EffectsByKind } from './effects-by-kind';
 
 export const positionsOfTrip = (bikeId: string, startAt: number, endAt: number) =>
@@ -13,13 +13,10 @@ export const positionsOfTrip = (bikeId: string, startAt: number, endAt: number) 
 /** Figures come from the stored reports, so late ones count. A resumed trip is written again. */
 export async function writeTrip(tx: Db, trip: EffectsByKind['endTrip'][number]) {
   const { tripId: id, bike, startAt, endAt } = trip;
-  const { lat, lon, speedKph, batteryPct, marks, overMs, ts } = positions;
-  const time = sql<number>`(extract(epoch from ${ts}) * 1000)::float8`;
-  const reports = await tx
-    .select({ time, lat, lon, speedKph, batteryPct, marks, overMs })
-    .from(positions)
-    .where(positionsOfTrip(bike.id, startAt, endAt))
-    .orderBy(ts, positions.receivedAt);
+  const { rows: reports } = await tx.execute<TripPoint & Record<string, unknown>>(sql`
+    select round(date_part('epoch', ts) * 1000) as time, lat, lon, speed_kph as "speedKph",
+      battery_pct as "batteryPct", marks, over_ms as "overMs"
+    from positions where ${positionsOfTrip(bike.id, startAt, endAt)} order by ts, received_at`);
   const figures = summariseTrip(reports, trip, bike.batteryWh);
   if (!figures) return;
   const row = { ...figures, startAt: new Date(startAt), endAt: new Date(endAt) };
