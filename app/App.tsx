@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppProviders } from '@/components/providers/AppProviders';
-import { SessionProvider } from '@/components/providers/SessionProvider';
+import { SignedInProvider } from '@/components/providers/SignedInProvider';
 import { currentToken } from '@/lib/auth/session';
 import { useSessionStore } from '@/lib/stores/session';
 import { Navigation } from './Navigation';
@@ -17,9 +17,9 @@ export function App() {
       <Navigation>
         {token === null && <SignInScreen />}
         {token && (
-          <SessionProvider token={token}>
+          <SignedInProvider token={token}>
             <SignedInStack />
-          </SessionProvider>
+          </SignedInProvider>
         )}
       </Navigation>
     </AppProviders>

@@ -13,7 +13,7 @@ import { PlacesScreen } from './bike/PlacesScreen';
 import { TripDetailScreen } from './bike/TripDetailScreen';
 import { TripsScreen } from './bike/TripsScreen';
 import { AddBikeScreen } from './modals/AddBikeScreen';
-import { AlertDetailScreen } from './modals/AlertDetailScreen';
+import { OpenedAlertScreen } from './modals/OpenedAlertScreen';
 import { PlaceEditorScreen } from './modals/PlaceEditorScreen';
 import { Tabs } from './tabs/Tabs';
 
@@ -46,7 +46,7 @@ export function SignedInStack() {
         <Stack.Screen name="TripDetail" component={TripDetailScreen} />
         <Stack.Screen name="Places" component={PlacesScreen} />
         <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
-        <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+        <Stack.Screen name="AlertDetail" component={OpenedAlertScreen} />
       </Stack.Navigator>
     </>
   );

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { TOAST_ERRORS } from '@/lib/api/query-client';
 import { alertsInFeeds, editFeeds } from '@/lib/api/refresh';
 import { api, trpc } from '@/lib/api/trpc';
-import { haptic } from '@/lib/platform/haptics';
+import { feelTap } from '@/lib/platform/haptics';
 import { askToConfirm } from '@/lib/stores/confirmation';
 import { toastDone } from '@/lib/toast';
 import { describeAlert } from '@/types/alert-wording';
@@ -18,7 +18,7 @@ export interface FeedFilter {
 }
 
 export const feedOptions = (filter: FeedFilter) =>
-  trpc.alerts.list.infiniteQueryOptions({ ...filter, limit: 50 }, NEXT_PAGE);
+  trpc.alerts.list.infiniteQueryOptions(filter, NEXT_PAGE);
 
 export function useAlertFeed(filter: FeedFilter) {
   const options = feedOptions(filter);
@@ -83,7 +83,7 @@ export const useDeleteAlert = () =>
 export function useAcknowledge() {
   const { mutateAsync } = useAction(async (alertId: string) => {
     const acknowledged = await api.alerts.acknowledge.mutate({ alertId });
-    haptic('Medium');
+    feelTap('Medium');
     editFeeds((alerts) => alerts.map((alert) => (alert.id === alertId ? acknowledged : alert)));
   });
   return (alert: TamperAlert) =>

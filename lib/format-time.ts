@@ -23,5 +23,5 @@ export function formatAge(at: Date, now: number): string {
     .replace(/hours?/, 'h')} ago`;
 }
 
-export const formatTripTime = ({ startAt, endAt }: { startAt: Date; endAt: Date }) =>
-  `${format(startAt, 'EEE')} ${formatDay(startAt)}, ${format(startAt, 'HH:mm')}–${format(endAt, 'HH:mm')}`;
+export const formatTripTime = ({ startAt }: { startAt: Date }) =>
+  `${format(startAt, 'EEE')} ${formatDay(startAt)}, ${format(startAt, 'HH:mm')}`;

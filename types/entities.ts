@@ -9,7 +9,7 @@ export type Sensitivity = (typeof SENSITIVITIES)[number];
 export const PLATFORMS = ['ios', 'android', 'web'] as const;
 export type PushPlatform = (typeof PLATFORMS)[number];
 
-export const ALERT_TYPES = [
+export const EVERY_ALERT_TYPE = [
   'overspeed',
   'harshAccel',
   'harshBrake',
@@ -20,7 +20,7 @@ export const ALERT_TYPES = [
   'placeExit',
   'offline',
 ] as const;
-export type AlertType = (typeof ALERT_TYPES)[number];
+export type AlertType = (typeof EVERY_ALERT_TYPE)[number];
 export type AlertToggles = Record<AlertType, boolean>;
 
 export const TRIP_EVENT_TYPES = ['overspeed', 'harshAccel', 'harshBrake', 'harshCorner'] as const;
@@ -66,16 +66,20 @@ export interface Bike {
   createdAt: Date;
 }
 
-/** The newest fix, with the last known value of each measurement. */
-export interface Position extends LatLon {
-  bikeId: string;
-  ts: Date;
+/** Null is unknown. */
+export interface Measurements {
   speedKph: number | null;
   headingDeg: number | null;
   batteryPct: number | null;
   accelMs2: number | null;
   lateralMs2: number | null;
   ignition: boolean | null;
+}
+
+/** The newest fix, with the last known value of each measurement. */
+export interface Position extends LatLon, Measurements {
+  bikeId: string;
+  ts: Date;
 }
 
 export interface LiveView {
@@ -197,7 +201,7 @@ export interface AlertDetail {
   timeline: TimelineEntry[];
 }
 
-export interface AlertSummary {
+export interface AlertCounts {
   unread: number;
   openIncidents: number;
   lastSevenDays: number;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ALERT_TYPES, PLATFORMS, SENSITIVITIES, UNITS } from './entities';
+import { EVERY_ALERT_TYPE, PLATFORMS, SENSITIVITIES, UNITS } from './entities';
 import { LIMITS } from './limits';
 
 /** One line of text. Control characters would break mail headers, terminals and PostgreSQL. */
@@ -50,7 +50,7 @@ const bikeDetails = z.object({
 export const claimInput = bikeDetails.extend({ deviceId: deviceIdInput });
 
 export const preferencesInput = z.object({
-  alertToggles: z.partialRecord(z.enum(ALERT_TYPES), z.boolean()).optional(),
+  alertToggles: z.partialRecord(z.enum(EVERY_ALERT_TYPE), z.boolean()).optional(),
   muted: z.boolean().optional(),
 });
 
@@ -85,7 +85,7 @@ export const pageInput = z.object({
 
 export const alertFilterInput = z.object({
   bikeId: id.optional(),
-  type: z.enum(ALERT_TYPES).optional(),
+  type: z.enum(EVERY_ALERT_TYPE).optional(),
 });
 
 export const pushTokenRef = z.object({

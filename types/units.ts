@@ -5,7 +5,7 @@ const KM_PER_MILE = 1.609344;
 /** Kilometres to the user's unit; also km/h to mph. */
 export const fromKm = (km: number, units: Units) => (units === 'mi' ? km / KM_PER_MILE : km);
 
-export const speedUnit = (units: Units) => (units === 'mi' ? 'mph' : 'km/h');
+const speedUnit = (units: Units) => (units === 'mi' ? 'mph' : 'km/h');
 
 export const formatSpeed = (kph: number, units: Units, decimals = 0) =>
   `${Number(fromKm(kph, units).toFixed(decimals))} ${speedUnit(units)}`;
@@ -13,15 +13,15 @@ export const formatSpeed = (kph: number, units: Units, decimals = 0) =>
 export const formatDistance = (metres: number, units: Units) =>
   `${fromKm(metres / 1000, units).toFixed(1)} ${units}`;
 
+/** 25 km/h is 15.5 mph, not 16. */
+export const formatLimit = (kph: number, units: Units) => formatSpeed(kph, units, 1);
+
 /** A peak and its limit, with as many decimals as keep 25.3 from reading "25 in a 25 limit". */
 export function formatPeakAndLimit(peakKph: number, limitKph: number, units: Units) {
-  const differAt = (decimals: number) =>
-    formatSpeed(peakKph, units, decimals) !== formatSpeed(limitKph, units, decimals);
-  const decimals = [0, 1].find(differAt) ?? 2;
-  return {
-    peak: formatSpeed(peakKph, units, decimals),
-    limit: formatSpeed(limitKph, units, decimals),
-  };
+  const limit = formatLimit(limitKph, units);
+  const peaks = [0, 1, 2].map((decimals) => formatSpeed(peakKph, units, decimals));
+  const peak = peaks.find((shown) => parseFloat(shown) > parseFloat(limit));
+  return { peak: peak ?? `over ${limit}`, limit };
 }
 
 export function formatDuration(seconds: number): string {
@@ -29,7 +29,9 @@ export function formatDuration(seconds: number): string {
   if (whole < 60) return `${whole} s`;
   if (whole < 600 && whole % 60) return `${Math.floor(whole / 60)} min ${whole % 60} s`;
   const minutes = Math.round(whole / 60);
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  return minutes < 60
+    ? `${minutes} min`
+    : `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 }
 
 export const formatRange = (km: number | null, units: Units) =>

@@ -10,6 +10,7 @@ async function withBike({ ago = 0, at = () => '/', ...options } = {}) {
   await bike.send(bike.parked(-1));
   const app = await open({ user: bike.owner, path: at(bike.bikeId), ...options });
   await expect.poll(async () => (await bike.owner.api.push.health.query()).app.devices).toBe(1);
+  await app.saved('Commuter');
   return { bike, app };
 }
 

@@ -123,7 +123,7 @@ browserTest('deleting the account asks for a fresh code', async () => {
 
 browserTest('a 401 returns to Sign-in', async () => {
   const bike = await world.newBike();
-  const app = await open({ user: bike.owner });
+  const app = await open({ user: bike.owner, path: '/account' });
   await app.saved('rangeKm');
   await world.rows('delete from sessions');
   await bike.send({});
@@ -194,7 +194,7 @@ browserTest('the feed pages, filters and marks all read; miles and mute apply', 
   await expect.poll(async () => (await bike.live()).bike.muted).toBe(true);
 
   await app.tab(/Alerts/);
-  const oldest = app.text('20 mph in a 16 mph limit, for 5 s');
+  const oldest = app.text('20 mph in a 15.5 mph limit, for 5 s');
   await app.page.mouse.move(200, 500);
   await expect.poll(() => app.page.mouse.wheel(0, 3000).then(() => oldest.count())).toBe(1);
   const weight = () => oldest.evaluate((text) => getComputedStyle(text).fontWeight);

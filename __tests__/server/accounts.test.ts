@@ -134,7 +134,7 @@ describe('limits', () => {
     const response = await submitCode(world.url, EMAIL, mailedCode(world.smtp, EMAIL));
     expect([response.status, await response.json()]).toEqual([
       429,
-      { message: 'Too many wrong codes. Try again in 1 h 0 min.' },
+      { message: 'Too many wrong codes. Try again in 1 h.' },
     ]);
   });
 

@@ -114,8 +114,8 @@ describe('the episode', () => {
 describe('the notification', () => {
   test.each([
     ['km', 25.3, 'Commuter: 25.3 km/h in a 25 km/h limit'],
-    ['mi', 32, 'Commuter: 20 mph in a 16 mph limit'],
-    ['mi', 26, 'Commuter: 16.2 mph in a 15.5 mph limit'],
+    ['mi', 32, 'Commuter: 20 mph in a 15.5 mph limit'],
+    ['mi', 26, 'Commuter: 16 mph in a 15.5 mph limit'],
   ])('in %s at %d km/h', async (units, kph, body) => {
     const bike = await world.newBike();
     await bike.owner.api.account.update.mutate({ units });

@@ -7,6 +7,17 @@ export const launchChromium = (args = []) =>
     args: ['--disable-background-networking', '--disable-component-update', ...args],
   });
 
+/** Notes each one that the browser accepted. Listing them instead races with their being shown. */
+function recordNotifications() {
+  const { prototype } = ServiceWorkerRegistration;
+  const { showNotification } = prototype;
+  window.notified = [];
+  prototype.showNotification = async function (title, options) {
+    await showNotification.call(this, title, options);
+    window.notified.push(options.body);
+  };
+}
+
 /** A phone-sized window on the app, signed in as `user` if one is given, with what a person does there. */
 export async function openApp(
   browser,
@@ -36,6 +47,7 @@ export async function openApp(
   page.on('console', (message) => {
     if (['error', 'warning'].includes(message.type())) complaints.push(message.text());
   });
+  await page.addInitScript(recordNotifications);
   await prepare?.(page, context);
   await page.goto(publicUrl + path);
 
@@ -55,11 +67,7 @@ export async function openApp(
     see: (words) => text(words).first().waitFor(),
     gone: (words) => text(words).first().waitFor({ state: 'hidden' }),
     confirm: (name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
-    notifications: () =>
-      page.evaluate(async () => {
-        const shown = await (await navigator.serviceWorker.ready).getNotifications();
-        return shown.map(({ body }) => body);
-      }),
+    notifications: () => page.evaluate(() => window.notified),
     /** Waits until the app could be opened offline, with this text in its saved data. */
     async saved(words) {
       await page.evaluate(() => navigator.serviceWorker.ready);

@@ -1,4 +1,11 @@
-import { createTRPCClient, createWSClient, httpBatchLink, wsLink } from '@trpc/client';
+import {
+  createTRPCClient,
+  createWSClient,
+  httpBatchLink,
+  httpLink,
+  splitLink,
+  wsLink,
+} from '@trpc/client';
 import { createTRPCOptionsProxy } from '@trpc/tanstack-react-query';
 import superjson from 'superjson';
 import type { ApiRouter } from '@/src/server/routers';
@@ -19,8 +26,17 @@ async function signedFetch(input: RequestInfo | URL, init?: RequestInit) {
   return response;
 }
 
+const overHttp = { url, transformer: superjson, fetch: signedFetch };
+
 export const api = createTRPCClient<ApiRouter>({
-  links: [httpBatchLink({ url, transformer: superjson, fetch: signedFetch, maxItems: 20 })],
+  links: [
+    splitLink({
+      // In a batch, the one call that needs no session would turn the others' 401 into a 207.
+      condition: ({ path }) => path === 'server.info',
+      true: httpLink(overHttp),
+      false: httpBatchLink({ ...overHttp, maxItems: 20 }),
+    }),
+  ],
 });
 
 export const trpc = createTRPCOptionsProxy<ApiRouter>({ client: api, queryClient });

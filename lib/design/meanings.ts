@@ -53,3 +53,8 @@ export const stateLook = (bike: Bike): Meaning =>
 
 export const ecoTone = (score: number): Tone =>
   score >= 80 ? 'success' : score >= 50 ? 'moderate' : 'critical';
+
+export const PLACE_SWITCHES = [
+  { name: 'onEnter', icon: ALERT_LOOKS.placeEnter.icon, title: 'Alert on entry' },
+  { name: 'onExit', icon: ALERT_LOOKS.placeExit.icon, title: 'Alert on exit' },
+] as const;

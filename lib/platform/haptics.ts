@@ -1,4 +1,4 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-export const haptic = (strength: keyof typeof ImpactFeedbackStyle) =>
+export const feelTap = (strength: keyof typeof ImpactFeedbackStyle) =>
   void impactAsync(ImpactFeedbackStyle[strength]).catch(() => {});

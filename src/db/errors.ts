@@ -10,7 +10,7 @@ export function withoutQuery(error: unknown): Error & { code?: string } {
 export function isDatabaseDown(error: unknown): boolean {
   const { code = '', message } = withoutQuery(error);
   return (
-    /^(08|57P|53300|E[A-Z_]+$)/.test(code) ||
+    /^(08|57P|53300|E(?!RR_)[A-Z_]+$)/.test(code) ||
     /connection (terminated|error)|trying to connect/i.test(message)
   );
 }

@@ -1,7 +1,8 @@
+import type { Measurements } from '@/types/entities';
 import type { LatLon } from '@/types/geo';
-import { isGlitch, type Reading, type Report } from './report';
+import { isGlitch, type Reading } from './report';
 
-export interface LastKnown extends Omit<Report, 'ts' | 'lat' | 'lon' | 'event'> {
+export interface LastKnown extends Measurements {
   fix: LatLon | null;
   fixTime: number | null;
 }

@@ -1,17 +1,11 @@
-import type { TamperEvent } from '@/types/entities';
+import type { Measurements, TamperEvent } from '@/types/entities';
 import type { LatLon } from '@/types/geo';
 
 /** A tracker message after parsing. Null is unknown. Times are epoch milliseconds. */
-export interface Report {
+export interface Report extends Measurements {
   ts: number | null;
   lat: number | null;
   lon: number | null;
-  speedKph: number | null;
-  headingDeg: number | null;
-  batteryPct: number | null;
-  accelMs2: number | null;
-  lateralMs2: number | null;
-  ignition: boolean | null;
   event: 'none' | TamperEvent;
 }
 

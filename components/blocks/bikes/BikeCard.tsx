@@ -6,7 +6,7 @@ import { Metric } from '@/components/universal/display/Metric';
 import { Hint, Text } from '@/components/universal/display/Text';
 import { Touchable } from '@/components/universal/form/Touchable';
 import { useNow } from '@/hooks/useNow';
-import { cn } from '@/lib/design/cn';
+import { classes } from '@/lib/design/classes';
 import { stateLook } from '@/lib/design/meanings';
 import { formatAge, formatClock } from '@/lib/format-time';
 import { useAppNavigation } from '@/lib/navigation';
@@ -20,7 +20,7 @@ export function BikeCard({ bike }: { bike: Bike }) {
   const subtitle = [model, role === 'rider' && 'Shared with you'].filter(Boolean).join(' · ');
   return (
     <Touchable
-      className={cn(CARD, bike.incident && 'border-[1.5px] border-critical')}
+      className={classes(CARD, bike.incident && 'border-[1.5px] border-critical')}
       onPress={() => navigation.navigate('LiveMap', { bikeId: bike.id })}
     >
       <View className="flex-row items-start gap-2">

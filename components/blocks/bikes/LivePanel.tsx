@@ -6,7 +6,7 @@ import { useUnits } from '@/hooks/account';
 import { stateLook } from '@/lib/design/meanings';
 import { formatAge } from '@/lib/format-time';
 import type { LiveView } from '@/types/entities';
-import { formatPeakAndLimit, formatRange, formatSpeed } from '@/types/units';
+import { formatLimit, formatPeakAndLimit, formatRange, formatSpeed } from '@/types/units';
 import { BatteryMetric } from './BatteryMetric';
 import { isStale } from './whereabouts';
 
@@ -25,7 +25,7 @@ export function LivePanel({
     ? formatPeakAndLimit(speedKph, bike.speedLimitKph, units)
     : {
         peak: speedKph === null ? null : formatSpeed(speedKph, units),
-        limit: formatSpeed(bike.speedLimitKph, units),
+        limit: formatLimit(bike.speedLimitKph, units),
       };
   return (
     <>

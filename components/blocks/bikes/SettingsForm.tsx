@@ -16,7 +16,7 @@ import type { Bike } from '@/types/entities';
 import { bikeSettingsInput } from '@/types/inputs';
 import { LIMITS } from '@/types/limits';
 import { SECOND, TIMING } from '@/types/time';
-import { formatSpeed } from '@/types/units';
+import { formatLimit } from '@/types/units';
 import { DetailsFields, detailsForm } from './DetailsFields';
 
 const schema = bikeSettingsInput.required().extend(detailsForm.shape);
@@ -61,7 +61,7 @@ export function SettingsForm({ bike, children }: { bike: Bike; children: ReactNo
       },
     ),
   );
-  const speed = (kph: number) => formatSpeed(kph, units, 1);
+  const speed = (kph: number) => formatLimit(kph, units);
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { LinkRow, Row, Section, SwitchRow } from '@/components/universal/layout/Rows';
 import { useUnits } from '@/hooks/account';
 import { useTogglePlace } from '@/hooks/places';
+import { PLACE_SWITCHES } from '@/lib/design/meanings';
 import { useAppNavigation } from '@/lib/navigation';
 import { useOffline } from '@/lib/stores/connection';
 import type { Place } from '@/types/entities';
@@ -27,20 +28,15 @@ export function PlaceCard({ place, readOnly }: { place: Place; readOnly: boolean
           onPress={() => navigation.navigate('PlaceEditor', { bikeId, placeId })}
         />
       )}
-      <SwitchRow
-        icon="login"
-        title="Alert on entry"
-        value={shown.onEnter ?? false}
-        disabled={disabled}
-        onChange={(onEnter) => toggle.mutate({ placeId, onEnter })}
-      />
-      <SwitchRow
-        icon="logout"
-        title="Alert on exit"
-        value={shown.onExit ?? false}
-        disabled={disabled}
-        onChange={(onExit) => toggle.mutate({ placeId, onExit })}
-      />
+      {PLACE_SWITCHES.map(({ name, ...row }) => (
+        <SwitchRow
+          key={name}
+          {...row}
+          value={shown[name] ?? false}
+          disabled={disabled}
+          onChange={(on) => toggle.mutate({ placeId, [name]: on })}
+        />
+      ))}
     </Section>
   );
 }

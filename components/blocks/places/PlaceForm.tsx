@@ -11,6 +11,7 @@ import { MapView } from '@/components/universal/map/MapView';
 import { useUnits } from '@/hooks/account';
 import { useDeletePlace, useSavePlace } from '@/hooks/places';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { PLACE_SWITCHES } from '@/lib/design/meanings';
 import { useAppNavigation } from '@/lib/navigation';
 import { parseCoordinates } from '@/lib/parse-coordinates';
 import { askToConfirm } from '@/lib/stores/confirmation';
@@ -27,11 +28,6 @@ const schema = placeInput.omit({ lat: true, lon: true }).extend({
     .transform(parseCoordinates)
     .pipe(z.custom<LatLon>(Boolean, 'Enter a latitude and a longitude, such as 51.501, -0.142')),
 });
-
-const SWITCHES = [
-  { name: 'onEnter', icon: 'login', title: 'Alert on entry' },
-  { name: 'onExit', icon: 'logout', title: 'Alert on exit' },
-] as const;
 
 /** A new place starts at the bike. */
 export function PlaceForm({
@@ -123,7 +119,7 @@ export function PlaceForm({
               autoCorrect={false}
             />
           </Padded>
-          {SWITCHES.map(({ name, ...row }) => (
+          {PLACE_SWITCHES.map(({ name, ...row }) => (
             <Controller
               key={name}
               control={control}

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { cn } from '@/lib/design/cn';
+import { classes } from '@/lib/design/classes';
 import type { IconName } from '@/lib/design/meanings';
 import { useOffline } from '@/lib/stores/connection';
 import { Icon } from '../display/Icon';
@@ -39,7 +39,7 @@ export function Button({ label, variant = 'primary', icon, iconOnly, busy, ...re
       aria-busy={busy}
       disabled={busy || rest.disabled || (rest.saves && offline)}
       onPress={() => void rest.onPress()}
-      className={cn(
+      className={classes(
         'flex-row items-center justify-center gap-1.5 rounded-md border active:scale-[0.97]',
         !iconOnly && 'px-3 py-2',
         box,

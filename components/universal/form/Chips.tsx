@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native';
-import { cn } from '@/lib/design/cn';
+import { classes } from '@/lib/design/classes';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
@@ -28,7 +28,7 @@ export function Chips<Value>({ label, options, value, onChange }: Props<Value>) 
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className={cn(
+            className={classes(
               'max-w-56 justify-center rounded-lg px-3',
               chosen ? 'bg-primary' : 'bg-muted',
             )}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { cn } from '@/lib/design/cn';
-import { haptic } from '@/lib/platform/haptics';
+import { classes } from '@/lib/design/classes';
+import { feelTap } from '@/lib/platform/haptics';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
@@ -32,10 +32,10 @@ export function Segmented<Value extends string>({
             aria-checked={option === value}
             disabled={disabled}
             onPress={() => {
-              haptic('Light');
+              feelTap('Light');
               onChange(option);
             }}
-            className={cn(
+            className={classes(
               'flex-1 items-center justify-center rounded-md',
               option === value ? 'bg-primary' : 'bg-muted',
             )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { cn } from '@/lib/design/cn';
+import { classes } from '@/lib/design/classes';
 import { FONTS } from '@/lib/design/tokens';
 import { Hint, Text } from '../display/Text';
 
@@ -38,7 +38,7 @@ export function TextField<Values extends FieldValues, Parsed>(props: Props<Value
           setFocused(false);
           onBlur();
         }}
-        className={cn(
+        className={classes(
           'min-h-11 rounded-md border border-control px-3 text-foreground web:outline-none',
           rest.readOnly ? 'bg-muted' : 'bg-background',
           error && 'border-critical',

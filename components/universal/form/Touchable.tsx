@@ -1,5 +1,5 @@
 import { Pressable, type PressableProps } from 'react-native';
-import { cn } from '@/lib/design/cn';
+import { classes } from '@/lib/design/classes';
 
 /** Whatever can be tapped: large enough for a thumb, and it shows the press. */
 export function Touchable({ className, ...rest }: PressableProps) {
@@ -7,7 +7,7 @@ export function Touchable({ className, ...rest }: PressableProps) {
     <Pressable
       role="button"
       {...rest}
-      className={cn(
+      className={classes(
         'min-h-11 min-w-11 active:opacity-70',
         rest.disabled && 'opacity-50',
         className,

@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { cn } from '@/lib/design/cn';
+import { classes } from '@/lib/design/classes';
 import type { IconName } from '@/lib/design/meanings';
 import type { Tone } from '@/lib/design/tokens';
-import { haptic } from '@/lib/platform/haptics';
+import { feelTap } from '@/lib/platform/haptics';
 import { Card } from '../display/Card';
 import { Icon } from '../display/Icon';
 import { Hint, Text } from '../display/Text';
@@ -82,15 +82,15 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchProps
       role="switch"
       aria-checked={value}
       disabled={disabled}
-      className={cn(ROW, 'opacity-100')}
+      className={classes(ROW, 'opacity-100')}
       onPress={() => {
-        haptic('Light');
+        feelTap('Light');
         onChange(!value);
       }}
     >
       <RowLabel {...content} />
       <View
-        className={cn(
+        className={classes(
           'h-6 w-11 justify-center rounded-full px-0.5',
           value ? 'items-end bg-primary' : 'items-start bg-control',
           disabled && 'opacity-40',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { cn } from '@/lib/design/cn';
+import { classes } from '@/lib/design/classes';
 import { useAppNavigation } from '@/lib/navigation';
 import { Hint, Text } from '../display/Text';
 import { Button } from '../form/Button';
@@ -24,7 +24,10 @@ export function Screen({ title, subtitle, tab, action, backdrop, children }: Pro
     <View className="flex-1 bg-background" style={{ paddingBottom: tab ? 0 : bottom }}>
       {backdrop}
       <View
-        className={cn('flex-row items-center gap-1 pr-4', tab ? 'py-3 pl-4' : 'min-h-14 py-1 pl-1')}
+        className={classes(
+          'flex-row items-center gap-1 pr-4',
+          tab ? 'py-3 pl-4' : 'min-h-14 py-1 pl-1',
+        )}
       >
         {!tab && (
           <Button

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { cn } from '@/lib/design/cn';
+import { classes } from '@/lib/design/classes';
 import { Button } from '../form/Button';
 import { MapSurface } from './MapSurface';
 import { boundsOf, type MapScene, type SurfaceProps } from './scene';
@@ -18,7 +18,7 @@ export function MapView({ label, fit, onPick, className, ...scene }: Props) {
     <View
       role="region"
       aria-label={label}
-      className={cn('overflow-hidden border-b border-border bg-muted', className)}
+      className={classes('overflow-hidden border-b border-border bg-muted', className)}
     >
       <MapSurface
         scene={scene}

@@ -7,7 +7,7 @@ import {
   parseSwitch,
   parseTimestamp,
 } from './parse-fields';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 export interface Problem {
   index: number;

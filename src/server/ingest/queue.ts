@@ -1,7 +1,7 @@
 import { isTamper } from '@/src/rules/report';
 import type { Core } from '../core';
 import { togetherOrAlone } from '../services/together-or-alone';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 import { storeSubmissions, type Counts, type Submission } from './store';
 
 interface Waiting extends Submission {

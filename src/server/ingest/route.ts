@@ -7,7 +7,7 @@ import { Allowances } from './allowance';
 import { DeviceGate } from './gate';
 import { parseBody } from './parse';
 import { weight, type IngestQueue } from './queue';
-import { Refusal, unknownDeviceOrKey } from './refusal';
+import { Refusal, unknownDeviceOrKey } from '../refusal';
 
 type IngestRequest = FastifyRequest<{ Body: Buffer | undefined; Querystring: { key?: unknown } }>;
 

@@ -7,7 +7,7 @@ import type { Core } from '../core';
 import { advanceBikes } from '../services/bike-state/advance';
 import { lockBikes, type LockedBike } from '../services/bike-state/lock';
 import { SeenReports } from './duplicates';
-import { unknownDeviceOrKey, type Refusal } from './refusal';
+import { unknownDeviceOrKey, type Refusal } from '../refusal';
 
 export interface Submission {
   deviceId: string;

@@ -40,13 +40,13 @@ export function unexpected(what: string, error: unknown, down = isDatabaseDown(e
   });
 }
 
-export const publicProcedure = trpc.procedure.use(async ({ path, next }) => {
+export const openProcedure = trpc.procedure.use(async ({ path, next }) => {
   const result = await next();
   if (result.ok || result.error.code !== 'INTERNAL_SERVER_ERROR') return result;
   throw unexpected(path, result.error.cause);
 });
 
-export const signedInProcedure = publicProcedure.use(async ({ ctx, next }) => {
+export const signedInProcedure = openProcedure.use(async ({ ctx, next }) => {
   // A session that could not be read is not a 401, which would sign the user out.
   const caller = await ctx.findCaller().catch((error) => {
     throw unexpected('Reading a session', error, true);

@@ -1,6 +1,6 @@
 import type { ServerInfo } from '@/types/entities';
 import { preferencesInput } from '@/types/inputs';
-import { memberProcedure, publicProcedure, router } from '../middleware/trpc';
+import { memberProcedure, openProcedure, router } from '../middleware/trpc';
 import { changeBike } from '../services/bike-state/lock';
 import { updatePreferences } from '../services/preferences';
 import { accountRouter } from './account';
@@ -13,7 +13,7 @@ import { tripsRouter } from './trips';
 
 export const apiRouter = router({
   server: {
-    info: publicProcedure.query(({ ctx: { core, tiles } }): ServerInfo => {
+    info: openProcedure.query(({ ctx: { core, tiles } }): ServerInfo => {
       return { demo: core.demo, mailSetUp: core.mailer.setUp, publicUrl: core.publicUrl, tiles };
     }),
   },

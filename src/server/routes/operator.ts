@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { deviceIdInput } from '@/types/inputs';
 import type { Core } from '../core';
-import { Refusal } from '../ingest/refusal';
+import { Refusal } from '../refusal';
 import { addDevice, listDevices, removeDevice, rotateKey } from '../services/devices';
 import { bearerToken, hashSecret } from '../services/secrets';
 

@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '@/src/db/database';
 import { alerts, unreadAlerts } from '@/src/db/schema';
 import {
-  ALERT_TYPES,
+  EVERY_ALERT_TYPE,
   type Alert,
-  type AlertSummary,
+  type AlertCounts,
   type AlertType,
   type Page,
 } from '@/types/entities';
@@ -20,7 +20,7 @@ import { showsInFeed } from './toggles';
  * A feed merges one short index scan for each bike and type that it shows, so neither a long
  * history nor a rare type among many slows it.
  */
-function strands(memberships: Membership[], types: readonly AlertType[] = ALERT_TYPES) {
+function strands(memberships: Membership[], types: readonly AlertType[] = EVERY_ALERT_TYPE) {
   const pairs = memberships.flatMap((member) =>
     types.filter((type) => showsInFeed(member, type)).map((type) => [member.bikeId, type]),
   );
@@ -52,7 +52,7 @@ export async function summariseAlerts(
   core: Core,
   userId: string,
   memberships: Membership[],
-): Promise<AlertSummary> {
+): Promise<AlertCounts> {
   const weekAgo = new Date(core.now() - 7 * DAY).toISOString();
   const cap = LIMITS.countCap;
   const countOf = (table: typeof alerts | typeof unreadAlerts, condition: unknown) => sql`(

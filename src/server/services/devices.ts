@@ -1,7 +1,7 @@
 import { and, eq, notExists } from 'drizzle-orm';
 import type { Db } from '@/src/db/database';
 import { bikes, devices } from '@/src/db/schema';
-import { Refusal } from '../ingest/refusal';
+import { Refusal } from '../refusal';
 import { hashSecret, newSecret } from './secrets';
 
 export type ListedDevice = Awaited<ReturnType<typeof listDevices>>[number];

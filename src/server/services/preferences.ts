@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { anyOf } from '@/src/db/bulk';
 import type { Db } from '@/src/db/database';
 import { alerts, members } from '@/src/db/schema';
-import { ALERT_TYPES } from '@/types/entities';
+import { EVERY_ALERT_TYPE } from '@/types/entities';
 import type { preferencesInput } from '@/types/inputs';
 import { found } from './access';
 import { cancelForMember } from './delivery/notices';
@@ -21,6 +21,6 @@ export async function updatePreferences(
     .set({ alertToggles: merged, muted })
     .where(and(eq(members.bikeId, bikeId), eq(members.userId, userId)))
     .returning();
-  const silenced = ALERT_TYPES.filter((type) => !notifies(found(updated[0]), type));
+  const silenced = EVERY_ALERT_TYPE.filter((type) => !notifies(found(updated[0]), type));
   await cancelForMember(tx, userId, and(eq(alerts.bikeId, bikeId), anyOf(alerts.type, silenced)));
 }

@@ -1,4 +1,4 @@
-import { ALERT_TYPES, type AlertToggles, type AlertType } from '@/types/entities';
+import { EVERY_ALERT_TYPE, type AlertToggles, type AlertType } from '@/types/entities';
 
 interface Preferences {
   alertToggles: Partial<AlertToggles>;
@@ -14,4 +14,6 @@ export const notifies = (member: Preferences, type: AlertType) =>
   type === 'tamper' || (!member.muted && showsInFeed(member, type));
 
 export const allToggles = (member: Preferences) =>
-  Object.fromEntries(ALERT_TYPES.map((type) => [type, showsInFeed(member, type)])) as AlertToggles;
+  Object.fromEntries(
+    EVERY_ALERT_TYPE.map((type) => [type, showsInFeed(member, type)]),
+  ) as AlertToggles;

@@ -1,4 +1,4 @@
 import { clsx, type ClassValue } from 'clsx';
 import { twMerge } from 'tailwind-merge';
 
-export const cn = (...classes: ClassValue[]) => twMerge(clsx(classes));
+export const classes = (...values: ClassValue[]) => twMerge(clsx(values));

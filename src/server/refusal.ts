@@ -1,4 +1,4 @@
-/** An answer other than 200, with its cause for whoever set up the tracker. */
+/** An answer other than 200, with its cause for whoever set up the tracker or runs the server. */
 export class Refusal extends Error {
   constructor(
     readonly statusCode: number,

@@ -7,7 +7,7 @@ import { queryClient } from '@/lib/api/query-client';
 import { SAVED_CACHE } from '@/lib/api/saved-cache';
 
 /** For a signed-in user: restores what was saved for offline use, and keeps it up to date. */
-export function SessionProvider({ token, children }: { token: string; children: ReactNode }) {
+export function SignedInProvider({ token, children }: { token: string; children: ReactNode }) {
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={SAVED_CACHE}>
       <OnceRestored>

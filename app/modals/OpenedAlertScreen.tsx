@@ -7,7 +7,7 @@ import { useAlertDetail, useMarkReadOnOpen } from '@/hooks/alerts';
 import type { ScreenProps } from '@/lib/navigation';
 import type { AlertDetail } from '@/types/entities';
 
-export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
+export function OpenedAlertScreen({ route }: ScreenProps<'AlertDetail'>) {
   const query = useAlertDetail(route.params.alertId);
   const alert = query.data?.alert;
   return (
