@@ -29,6 +29,11 @@ export default {
     allowBackup: false,
     // Lists the app in the system's Do Not Disturb access settings.
     permissions: ['ACCESS_NOTIFICATION_POLICY'],
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
     intentFilters: domain
       ? [
           {

@@ -14,7 +14,9 @@ const WEB_SOURCES = [
 ];
 
 function run(command) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  // A global install from git runs this with npm set to global, but the build's tools are local.
+  const local = { npm_config_global: 'false', npm_config_location: 'project' };
+  const env = { ...process.env, ...local, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const { status } = spawnSync(command, { shell: true, stdio: ['ignore', 2, 2], env });
   if (status !== 0) process.exit(status ?? 1);
 }
