@@ -196,7 +196,10 @@ browserTest('the feed pages, filters and marks all read; miles and mute apply', 
   await app.tab(/Alerts/);
   const oldest = app.text('20 mph in a 15.5 mph limit, for 5 s');
   await app.page.mouse.move(200, 500);
-  await expect.poll(() => app.page.mouse.wheel(0, 3000).then(() => oldest.count())).toBe(1);
+  // In view, since the list also renders rows ahead of a scroll and then drops them.
+  const inView = () =>
+    oldest.evaluateAll(([text]) => text?.getBoundingClientRect().bottom < innerHeight);
+  await expect.poll(() => app.page.mouse.wheel(0, 3000).then(inView)).toBe(true);
   const weight = () => oldest.evaluate((text) => getComputedStyle(text).fontWeight);
   expect(await weight()).toBe('600');
   await app.tap('Mark all read');
